@@ -1,0 +1,7 @@
+import 'react-native-gesture-handler/jestSetup';
+import { setUpTests } from 'react-native-reanimated';
+
+// expo-router/testing-library installs Reanimated's mock, under which the bottom sheet crashes.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+setUpTests();
