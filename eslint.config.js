@@ -53,7 +53,15 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
     },
   },
   {

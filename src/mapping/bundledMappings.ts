@@ -1,8 +1,7 @@
-import type { MappingPreset } from './mappingPreset';
-
 import mappingsAsset from '@/assets/mappings.json';
 import { getElement } from '@/src/project/getElement';
 
+import type { MappingPreset } from './mappingPreset';
 
 export interface BundledMapping extends MappingPreset {
   maker: string;
@@ -13,3 +12,11 @@ export interface BundledMapping extends MappingPreset {
 export const BUNDLED_MAPPINGS = mappingsAsset as readonly BundledMapping[];
 
 export const GENERAL_MIDI_KIT = getElement(BUNDLED_MAPPINGS, 0);
+
+/** Looks `presetId` up among `userPresets` and the bundled presets. */
+export function findMappingPreset(
+  userPresets: readonly MappingPreset[],
+  presetId: string | null,
+): MappingPreset | undefined {
+  return [...userPresets, ...BUNDLED_MAPPINGS].find(({ id }) => id === presetId);
+}

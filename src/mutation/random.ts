@@ -22,3 +22,8 @@ export function deriveTrackSeed(seed: number, trackId: string): number {
 export function getRandomFraction(seed: number, key: number): number {
   return deriveSeed(seed, key) / UINT32_RANGE;
 }
+
+/** Returns a uniformly distributed integer in the inclusive range from `min` to `max`. */
+export function getRandomInteger(seed: number, key: number, min: number, max: number): number {
+  return min + (deriveSeed(seed, key) % (max - min + 1));
+}

@@ -1,25 +1,33 @@
 import type { Mapping } from './projectSchema';
 import { findMappingSlot, getDrumNote, type NoteSource } from './trackNote';
 
-export type DrumRole = 'kick' | 'snare' | 'hat' | 'other';
+export type DrumRole = 'kick' | 'snare' | 'clap' | 'hat' | 'openHat' | 'crash' | 'melody' | 'other';
 
+/** The first match wins, so `openHat` precedes `hat`. */
 const ROLE_MATCHERS: { role: DrumRole; labelPattern: RegExp; generalMidiNotes: number[] }[] = [
   { role: 'kick', labelPattern: /kick|bass ?drum|\bbd\b/i, generalMidiNotes: [35, 36] },
-  { role: 'snare', labelPattern: /snare|clap|\b(sd|cp)\b/i, generalMidiNotes: [38, 39, 40] },
-  { role: 'hat', labelPattern: /hat|\b(hh|ch|oh)\b/i, generalMidiNotes: [42, 44, 46] },
+  { role: 'snare', labelPattern: /snare|\bsd\b/i, generalMidiNotes: [38, 40] },
+  { role: 'clap', labelPattern: /clap|\bcp\b/i, generalMidiNotes: [39] },
+  { role: 'openHat', labelPattern: /(open|pedal|long).*hat|\boh\b/i, generalMidiNotes: [44, 46] },
+  { role: 'hat', labelPattern: /hat|ride$|\b(hh|ch)\b/i, generalMidiNotes: [42, 51] },
+  { role: 'crash', labelPattern: /crash|china|splash/i, generalMidiNotes: [49, 52, 55, 57] },
 ];
 
 /** The randomizer density, in percent, of a new track. */
 export const DEFAULT_DENSITIES: Record<DrumRole, number> = {
   kick: 25,
-  snare: 13,
-  hat: 56,
-  other: 13,
+  snare: 19,
+  clap: 13,
+  hat: 63,
+  openHat: 13,
+  crash: 6,
+  melody: 38,
+  other: 9,
 };
 
 /** Infers the role from the track's mapping label or, without one, its General MIDI note. */
 export function getDrumRole(track: NoteSource, mapping: Mapping | null): DrumRole {
-  if (track.noteMode === 'scale') return 'other';
+  if (track.noteMode === 'scale') return 'melody';
   const label = track.noteMode === 'mapping' ? findMappingSlot(track, mapping)?.label : undefined;
   const note = getDrumNote(track, mapping);
   const matcher = ROLE_MATCHERS.find(({ labelPattern, generalMidiNotes }) =>

@@ -45,12 +45,6 @@ export function getMeasureTicks(meter: Meter): number {
   return (meter.tsNum * TICKS_PER_WHOLE_NOTE) / meter.tsDen;
 }
 
-/** Returns the duration of one beat. Compound meters, such as 6/8 and 12/8, group in threes. */
-export function getBeatTicks(meter: Meter): number {
-  const isCompound = meter.tsDen >= 8 && meter.tsNum > 3 && meter.tsNum % 3 === 0;
-  return ((isCompound ? 3 : 1) * TICKS_PER_WHOLE_NOTE) / meter.tsDen;
-}
-
 export function getTicksPerSecond(tempo: number): number {
   return (tempo * TICKS_PER_QUARTER_NOTE) / 60;
 }

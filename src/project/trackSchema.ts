@@ -31,15 +31,19 @@ const stepSchema = z.object({
   pinned: z.boolean().default(false),
 });
 
-const randomizerSchema = z.object({
-  density: createIntegerSchema(RANGES.density),
-  velMin: velocitySchema,
-  velMax: velocitySchema,
-  probMin: probabilitySchema,
-  probMax: probabilitySchema,
-  ratchetMax: ratchetSchema,
-  mutateAmount: createIntegerSchema(RANGES.mutateAmount),
-});
+const randomizerSchema = z
+  .object({
+    density: createIntegerSchema(RANGES.density),
+    velMin: velocitySchema,
+    velMax: velocitySchema,
+    probMin: probabilitySchema,
+    probMax: probabilitySchema,
+    ratchetMax: ratchetSchema,
+    mutateAmount: createIntegerSchema(RANGES.mutateAmount),
+  })
+  .refine(({ velMin, velMax, probMin, probMax }) => velMin <= velMax && probMin <= probMax, {
+    error: 'velMin must not exceed velMax, nor probMin probMax',
+  });
 
 const targetSchema = z.object({ enabled: z.boolean().default(false), depth: depthSchema });
 
