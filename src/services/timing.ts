@@ -1,7 +1,6 @@
-import type { Unsubscribe } from './subscription';
-
 import type { EventRange, TickRange } from '@/src/engine/events';
 
+import type { Unsubscribe } from './subscription';
 
 /**
  * One consistent snapshot of the real-time core. A run is a stretch of playback in which ticks
@@ -17,7 +16,7 @@ export interface ClockPosition {
   runStartTick: number;
   /** The tick that is audible now. It is negative during a count-in or a wait for Link. */
   tick: number;
-  /** Steps that start before this tick are committed; never less than `runStartTick`. */
+  /** Steps that start before this tick are committed. While stopped, where the clock rests. */
   cursorTick: number;
   /** The host's cycle (loop) region on the host's own timeline. */
   cycle: TickRange | null;
@@ -31,7 +30,7 @@ export interface PositionSource {
   requestPositionUpdate: (tick: number) => void;
   /**
    * Calls `listener` asynchronously when a requested tick is passed, and when `isPlaying`,
-   * `runId`, `tempo` or `cycle` changes. It does not depend on JavaScript timers.
+   * `runId`, `tempo`, `cycle` or the resting `cursorTick` changes. It needs no JavaScript timer.
    */
   onPositionUpdate: (listener: () => void) => Unsubscribe;
 }

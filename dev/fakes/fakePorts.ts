@@ -1,0 +1,54 @@
+import {
+  NETWORK_SESSION_ID,
+  VIRTUAL_PORT_ID,
+  type MidiEndpoint,
+  type MidiPorts,
+} from '@/src/services/midi';
+
+import { createEmitter } from './emitter';
+
+export const DRUM_MACHINE: MidiEndpoint = { id: '1001', name: 'TR-8S', kind: 'hardware' };
+export const CONTROLLER: MidiEndpoint = { id: '2001', name: 'Launch Control', kind: 'hardware' };
+
+const BUILT_IN_ENDPOINTS: MidiEndpoint[] = [
+  { id: VIRTUAL_PORT_ID, name: 'Virtual port', kind: 'virtual' },
+  { id: NETWORK_SESSION_ID, name: 'Network session', kind: 'network' },
+];
+
+interface Devices {
+  outputs: MidiEndpoint[];
+  inputs: MidiEndpoint[];
+  networkConnectionCount: number;
+}
+
+export interface FakePorts extends MidiPorts {
+  /** Simulates plugging devices in and out. */
+  setDevices: (changes: Partial<Devices>) => void;
+  getRouting: () => { outputIds: string[]; inputId: string | null };
+}
+
+/** Starts with `DRUM_MACHINE` and `CONTROLLER` connected. */
+export function createFakePorts(): FakePorts {
+  const endpointChanges = createEmitter();
+  const devices: Devices = {
+    outputs: [DRUM_MACHINE],
+    inputs: [CONTROLLER],
+    networkConnectionCount: 0,
+  };
+  let outputIds: string[] = [];
+  let inputId: string | null = null;
+
+  return {
+    listOutputs: () => [...devices.outputs, ...BUILT_IN_ENDPOINTS],
+    listInputs: () => [...devices.inputs, ...BUILT_IN_ENDPOINTS],
+    getNetworkConnectionCount: () => devices.networkConnectionCount,
+    onEndpointsChange: endpointChanges.subscribe,
+    selectOutputs: (endpointIds) => (outputIds = endpointIds),
+    selectInput: (endpointId) => (inputId = endpointId),
+    getRouting: () => ({ outputIds, inputId }),
+    setDevices(changes) {
+      Object.assign(devices, changes);
+      endpointChanges.emit();
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import type { KeyValueStorage } from '@/src/services/device';
+
+const RETRY_DELAY_MS = 5000;
+
+/**
+ * Storage whose writes take effect in memory at once and reach the disk one at a time. A write
+ * that fails stays readable and is retried until it succeeds or a later one replaces it.
+ */
+export interface BufferedStorage {
+  read: (key: string) => Promise<string | null>;
+  listKeys: (prefix: string) => Promise<string[]>;
+  write: (key: string, value: string) => void;
+  remove: (key: string) => void;
+  /** Attempts every pending write, and resolves when each has succeeded or failed. */
+  flush: () => Promise<void>;
+}
+
+/** `null` removes the key. */
+type PendingValue = string | null;
+
+export function createBufferedStorage(
+  storage: KeyValueStorage,
+  onWriteError: (error: unknown) => void,
+): BufferedStorage {
+  const pendingValues = new Map<string, PendingValue>();
+  let lastFlush = Promise.resolve();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isErrorReported = false;
+
+  async function writePendingValues(): Promise<void> {
+    clearTimeout(retryTimer);
+    for (const [key, value] of pendingValues) {
+      try {
+        await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
+        if (pendingValues.get(key) === value) pendingValues.delete(key);
+      } catch (error) {
+        if (!isErrorReported) onWriteError(error);
+        isErrorReported = true;
+      }
+    }
+    if (pendingValues.size > 0) retryTimer = setTimeout(() => void flush(), RETRY_DELAY_MS);
+  }
+
+  function flush(): Promise<void> {
+    lastFlush = lastFlush.then(writePendingValues);
+    return lastFlush;
+  }
+
+  function enqueueValue(key: string, value: PendingValue): void {
+    pendingValues.set(key, value);
+    isErrorReported = false;
+    void flush();
+  }
+
+  return {
+    async read(key) {
+      const pendingValue = pendingValues.get(key);
+      return pendingValue === undefined ? storage.getItem(key) : pendingValue;
+    },
+
+    async listKeys(prefix) {
+      const keys = new Set([...pendingValues.keys(), ...(await storage.getAllKeys())]);
+      return [...keys].filter((key) => key.startsWith(prefix) && pendingValues.get(key) !== null);
+    },
+
+    write: enqueueValue,
+    remove: (key) => enqueueValue(key, null),
+    flush,
+  };
+}

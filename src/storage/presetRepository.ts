@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { mappingPresetSchema, type MappingPreset } from '@/src/mapping/mappingPreset';
+import { patternPresetSchema, type PatternPreset } from '@/src/project/patternPreset';
+
+import type { BufferedStorage } from './bufferedStorage';
+import { readDocument } from './readDocument';
+
+const PRESET_FORMAT_VERSION = 1;
+
+export interface Preset {
+  id: string;
+  name: string;
+}
+
+export interface PresetRepository<Item extends Preset> {
+  /** Loads every readable preset. A damaged one is counted and left as it is. */
+  loadPresets: () => Promise<{ presets: Item[]; damagedCount: number }>;
+  savePreset: (preset: Item) => void;
+  deletePreset: (presetId: string) => void;
+}
+
+/** Stores each preset under its own key, so that one bad document cannot affect another. */
+function createPresetRepository<Item extends Preset>(
+  storage: BufferedStorage,
+  keyPrefix: string,
+  presetSchema: z.ZodType<Item>,
+): PresetRepository<Item> {
+  const documentSchema = z
+    .looseObject({ version: z.literal(PRESET_FORMAT_VERSION) })
+    .transform((document) => presetSchema.parse(document));
+
+  return {
+    async loadPresets() {
+      const keys = await storage.listKeys(keyPrefix);
+      const documents = await Promise.all(
+        keys.map((key) => readDocument(storage, key, documentSchema)),
+      );
+      const presets = documents.filter((document) => document !== null);
+      return { presets, damagedCount: documents.length - presets.length };
+    },
+
+    savePreset(preset) {
+      const document = { version: PRESET_FORMAT_VERSION, ...preset };
+      storage.write(keyPrefix + preset.id, JSON.stringify(document));
+    },
+
+    deletePreset: (presetId) => storage.remove(keyPrefix + presetId),
+  };
+}
+
+export function createMappingRepository(storage: BufferedStorage): PresetRepository<MappingPreset> {
+  return createPresetRepository(storage, 'mapping-preset:', mappingPresetSchema);
+}
+
+export function createPatternPresetRepository(
+  storage: BufferedStorage,
+): PresetRepository<PatternPreset> {
+  return createPresetRepository(storage, 'pattern-preset:', patternPresetSchema);
+}

@@ -1,0 +1,125 @@
+import { produce } from 'immer';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { getGenerationIndex, isAutoMutating } from '@/src/mutation/generations';
+import type { Pattern } from '@/src/project/projectSchema';
+import type { Step, Track } from '@/src/project/trackSchema';
+
+import type { PlaybackStore } from './playbackStore';
+import type { ProjectStore } from './projectStore';
+
+export const MAX_SNAPSHOT_COUNT = 4;
+
+export interface GenerationSnapshot {
+  id: string;
+  steps: Step[];
+}
+
+/** The recent history of one auto-mutating track. */
+export interface Variation {
+  /** Oldest first. The list stands still while a snapshot is held, and survives Stop. */
+  snapshots: GenerationSnapshot[];
+  heldSnapshotId: string | null;
+  /** Whether the track's pattern is playing. */
+  isSounding: boolean;
+}
+
+export interface VariationState {
+  /** By track id. */
+  variations: Record<string, Variation>;
+  toggleHold: (trackId: string, snapshotId: string) => void;
+  releaseHold: (trackId: string) => void;
+  /** Applies a manual edit to the snapshots, so that keeping one does not erase the edit. */
+  editSnapshots: (trackId: string, recipe: (draftSteps: Step[]) => void) => void;
+}
+
+export type VariationStore = StoreApi<VariationState>;
+
+function findHeldSnapshot(variation: Variation | undefined): GenerationSnapshot | undefined {
+  return variation?.snapshots.find(({ id }) => id === variation.heldSnapshotId);
+}
+
+/** Returns the snapshot that Keep variation would write: the held one, or else the latest. */
+export function findKeepableSnapshot(
+  variation: Variation | undefined,
+): GenerationSnapshot | undefined {
+  return findHeldSnapshot(variation) ?? variation?.snapshots.at(-1);
+}
+
+/** Returns the held or sounding generation, which the grid shows instead of the stored steps. */
+export function findShownSteps(variation: Variation | undefined): Step[] | undefined {
+  return (variation?.isSounding ? findKeepableSnapshot(variation) : findHeldSnapshot(variation))
+    ?.steps;
+}
+
+function collectHeldSteps(variations: Record<string, Variation>): Record<string, Step[]> {
+  const heldSteps: Record<string, Step[]> = {};
+  for (const [trackId, variation] of Object.entries(variations)) {
+    const snapshot = findHeldSnapshot(variation);
+    if (snapshot !== undefined) heldSteps[trackId] = snapshot.steps;
+  }
+  return heldSteps;
+}
+
+export function createVariationStore(
+  projectStore: ProjectStore,
+  playbackStore: PlaybackStore,
+): VariationStore {
+  function editVariation(trackId: string, recipe: (draft: Variation) => void): void {
+    store.setState((state) =>
+      produce(state, ({ variations }) => {
+        const variation = variations[trackId];
+        if (variation !== undefined) recipe(variation);
+      }),
+    );
+  }
+
+  const store = createStore<VariationState>(() => ({
+    variations: {},
+    toggleHold: (trackId, snapshotId) =>
+      editVariation(trackId, (variation) => {
+        variation.heldSnapshotId = variation.heldSnapshotId === snapshotId ? null : snapshotId;
+      }),
+    releaseHold: (trackId) =>
+      editVariation(trackId, (variation) => (variation.heldSnapshotId = null)),
+    editSnapshots: (trackId, recipe) =>
+      editVariation(trackId, ({ snapshots }) => snapshots.forEach(({ steps }) => recipe(steps))),
+  }));
+
+  function advanceVariation(track: Track, pattern: Pattern): Variation | undefined {
+    const { playingSlot, runId, barIndex, getGenerationSteps } = playbackStore.getState();
+    const previous = store.getState().variations[track.id];
+    const isSounding = pattern.slot === playingSlot;
+    if (!isSounding || findHeldSnapshot(previous) !== undefined) {
+      return previous?.isSounding === !isSounding ? { ...previous, isSounding } : previous;
+    }
+
+    const id = `${runId}:${getGenerationIndex(track, barIndex)}`;
+    const snapshot = { id, steps: getGenerationSteps(track, pattern) };
+    if (previous?.isSounding && shallow(previous.snapshots.at(-1), snapshot)) return previous;
+    const earlierSnapshots = previous?.snapshots.filter((earlier) => earlier.id !== id) ?? [];
+    const snapshots = [...earlierSnapshots, snapshot].slice(-MAX_SNAPSHOT_COUNT);
+    return { snapshots, heldSnapshotId: null, isSounding };
+  }
+
+  // The playback store publishes after every bar line and after every project change.
+  playbackStore.subscribe(() => {
+    const variations: Record<string, Variation> = {};
+    for (const pattern of projectStore.getState().project.patterns) {
+      for (const track of pattern.tracks.filter(isAutoMutating)) {
+        const variation = advanceVariation(track, pattern);
+        if (variation !== undefined) variations[track.id] = variation;
+      }
+    }
+    if (!shallow(variations, store.getState().variations)) store.setState({ variations });
+  });
+
+  store.subscribe((state, previousState) => {
+    const heldSteps = collectHeldSteps(state.variations);
+    if (shallow(heldSteps, collectHeldSteps(previousState.variations))) return;
+    playbackStore.getState().setHeldSteps(heldSteps);
+  });
+
+  return store;
+}
