@@ -1,0 +1,25 @@
+import { SymbolView } from 'expo-symbols';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/src/theme/colors';
+import { useAppTheme } from '@/src/theme/theme';
+
+import { ICONS, type IconName } from './iconTable';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  /** A color from outside the theme, such as a track's. It overrides `color`. */
+  tintColor?: string;
+}
+
+/** A decorative symbol; the control around it carries the accessibility label. */
+export function Icon({ name, size = 22, color = 'text', tintColor }: IconProps) {
+  const { colors } = useAppTheme();
+  return (
+    <View aria-hidden>
+      <SymbolView name={ICONS[name]} size={size} tintColor={tintColor ?? colors[color]} />
+    </View>
+  );
+}
