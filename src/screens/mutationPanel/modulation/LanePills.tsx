@@ -1,0 +1,98 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+
+import { useDialogs } from '@/src/components/overlays/useDialogs';
+import { Pill } from '@/src/components/Pill';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { addCcLane, canAddCcLane } from '@/src/project/ccLanes';
+import { RANGES } from '@/src/project/limits';
+import type { Track } from '@/src/project/trackSchema';
+import { useProjectStore } from '@/src/stores/projectHooks';
+
+import { LIMIT_MESSAGES } from '../../shared/limitMessages';
+import { createCcPicker } from '../../shared/midiPickers';
+
+import type { Lane, LaneId } from './lanes';
+import { findLaneSettings } from './laneSettings';
+
+function AddCcPill({ track, onAdd }: { track: Track; onAdd: (cc: number) => void }) {
+  const dialogs = useDialogs();
+  const editTrack = useProjectStore((state) => state.editTrack);
+
+  async function pickCc() {
+    const takenCcs = track.mutation.ccLanes.map((lane) => lane.cc);
+    const cc = await dialogs.pickOption(createCcPicker(null, RANGES.laneCc, takenCcs));
+    if (cc === null) return;
+    editTrack(track.id, (draft) => addCcLane(draft, cc));
+    onAdd(cc);
+  }
+
+  return (
+    <Pill
+      label="Add CC"
+      icon="add"
+      disabledReason={canAddCcLane(track) ? undefined : LIMIT_MESSAGES.ccLanes}
+      onPress={() => void pickCc()}
+    />
+  );
+}
+
+interface LanePillsProps {
+  track: Track;
+  lanes: readonly Lane[];
+  selectedLaneId: LaneId;
+  onSelect: (laneId: LaneId) => void;
+}
+
+/** A scrolling row that keeps the selected lane centered. Enabled lanes have a check mark. */
+export function LanePills({ track, lanes, selectedLaneId, onSelect }: LanePillsProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [{ width }, handleLayout] = useLayoutSize();
+  const [centerXs, setCenterXs] = useState<Partial<Record<LaneId, number>>>({});
+  const selectedCenterX = centerXs[selectedLaneId];
+
+  useEffect(() => {
+    if (selectedCenterX === undefined || width === 0) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenterX - width / 2) });
+  }, [selectedCenterX, width]);
+
+  function recordCenter(laneId: LaneId, { nativeEvent: { layout } }: LayoutChangeEvent) {
+    setCenterXs((previous) => ({ ...previous, [laneId]: layout.x + layout.width / 2 }));
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.pills}
+      onLayout={handleLayout}
+    >
+      {lanes.map(({ id, label }) => {
+        const isEnabled = findLaneSettings(track, id)?.enabled ?? false;
+        return (
+          <Pill
+            key={id}
+            role="radio"
+            aria-label={`${label}, ${isEnabled ? 'on' : 'off'}`}
+            aria-checked={id === selectedLaneId}
+            label={label}
+            icon={isEnabled ? 'check' : undefined}
+            emphasis="tinted"
+            isSelected={id === selectedLaneId}
+            onPress={() => onSelect(id)}
+            onLayout={(event) => recordCenter(id, event)}
+          />
+        );
+      })}
+      <AddCcPill track={track} onAdd={onSelect} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row runs under the panel's margins, so that a cut-off pill shows that it scrolls.
+  scrollView: { flexGrow: 0, marginHorizontal: -16 },
+  pills: { gap: 6, paddingHorizontal: 16 },
+});
