@@ -9,6 +9,7 @@ import type { CommonServices, StandaloneServices } from '@/src/services/services
 import type { CommonStores } from './commonStores';
 import type { LibraryState } from './libraryStore';
 import type { MidiState } from './midiStore';
+import type { MonitorState } from './monitorStore';
 import type { PresetState } from './presetStore';
 import type { StandaloneStores } from './standaloneStores';
 import type { ToastState } from './toastStore';
@@ -32,6 +33,10 @@ export function useServices(): CommonServices {
 
 export function useToastStore<Slice>(selector: (state: ToastState) => Slice): Slice {
   return useStore(useCommonStores().toastStore, selector);
+}
+
+export function useMonitorStore<Slice>(selector: (state: MonitorState) => Slice): Slice {
+  return useStore(useCommonStores().monitorStore, selector);
 }
 
 export function useMappingStore<Slice>(

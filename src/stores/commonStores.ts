@@ -8,6 +8,7 @@ import {
   createPatternPresetRepository,
 } from '@/src/storage/presetRepository';
 
+import { createMonitorStore, type MonitorStore } from './monitorStore';
 import { createPresetStore, type PresetStore } from './presetStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
@@ -16,6 +17,7 @@ export interface CommonStores {
   services: CommonServices;
   storage: BufferedStorage;
   toastStore: ToastStore;
+  monitorStore: MonitorStore;
   mappingStore: PresetStore<MappingPreset>;
   patternPresetStore: PresetStore<PatternPreset>;
 }
@@ -35,6 +37,7 @@ export function createCommonStores(services: CommonServices): CommonStores {
     services,
     storage,
     toastStore,
+    monitorStore: createMonitorStore(services.midiMonitor),
     mappingStore: createPresetStore(createMappingRepository(storage), createId, bundledNames),
     patternPresetStore: createPresetStore(createPatternPresetRepository(storage), createId),
   };
