@@ -1,7 +1,8 @@
 import type { IdFactory } from '@/src/project/defaults';
-import { RANGES } from '@/src/project/limits';
-import { getPattern } from '@/src/project/lookup';
+import { listRangeValues, MAX_TRACK_COUNT, RANGES } from '@/src/project/limits';
+import { findPattern } from '@/src/project/lookup';
 import { CONTROL_CHANGE, getChannel, getMessageType, NOTE_ON } from '@/src/project/midiStatus';
+import type { RemoteAction } from '@/src/project/options';
 import { selectSlot } from '@/src/project/patternEdits';
 import type { Project, RemoteBinding } from '@/src/project/projectSchema';
 import type { MidiMessage } from '@/src/services/midi';
@@ -27,22 +28,43 @@ export function isSameTarget(left: RemoteTarget, right: RemoteTarget): boolean {
   return left.action === right.action && left.target === right.target;
 }
 
-/** Returns the control that `message` presses, or `null` for a release or any other message. */
-export function findPressedControl(message: MidiMessage): RemoteControl | null {
-  return message.data2 > 0 ? identifyControl(message) : null;
+/** Returns every target of `action`: the one-based slots, or the zero-based track indexes. */
+export function listTargets(action: RemoteAction): RemoteTarget[] {
+  const range = action === 'selectPattern' ? RANGES.slot : { min: 0, max: MAX_TRACK_COUNT - 1 };
+  return listRangeValues(range).map((target) => ({ action, target }));
 }
 
-export function findFiredBinding(
+export function findControlBinding(
+  bindings: readonly RemoteBinding[],
+  control: RemoteControl,
+): RemoteBinding | undefined {
+  return bindings.find((binding) => isSameControl(binding, control));
+}
+
+export function findTargetBinding(
+  bindings: readonly RemoteBinding[],
+  target: RemoteTarget,
+): RemoteBinding | undefined {
+  return bindings.find((binding) => isSameTarget(binding, target));
+}
+
+/**
+ * Returns the control that `message` presses, or `null` for a release or any other message.
+ * Value 0 is a press only for a CC that `bindings` marks as latching.
+ */
+export function findPressedControl(
   bindings: readonly RemoteBinding[],
   message: MidiMessage,
-): RemoteBinding | undefined {
+): RemoteControl | null {
   const control = identifyControl(message);
-  if (control === null) return undefined;
-  return bindings.find(
-    (binding) =>
-      isSameControl(binding, control) &&
-      (message.data2 > 0 || (binding.latching && binding.source === 'cc')),
-  );
+  if (control === null || message.data2 > 0) return control;
+  const isLatching = control.source === 'cc' && findControlBinding(bindings, control)?.latching;
+  return isLatching ? control : null;
+}
+
+export function setLatching(project: Project, target: RemoteTarget, isLatching: boolean): void {
+  const binding = findTargetBinding(project.remoteBindings, target);
+  if (binding !== undefined) binding.latching = isLatching;
 }
 
 export function clearBinding(project: Project, target: RemoteTarget): void {
@@ -58,7 +80,7 @@ export function bindControl(
   target: RemoteTarget,
   createId: IdFactory,
 ): void {
-  const movedBinding = project.remoteBindings.find((binding) => isSameControl(binding, control));
+  const movedBinding = findControlBinding(project.remoteBindings, control);
   clearBinding(project, target);
   project.remoteBindings = [
     ...project.remoteBindings.filter((binding) => binding !== movedBinding),
@@ -74,10 +96,10 @@ export function applyRemoteAction(
   createId: IdFactory,
 ): void {
   if (action === 'selectPattern') {
-    if (target >= RANGES.slot.min && target <= RANGES.slot.max)
-      selectSlot(project, target, createId);
+    const isSlot = target >= RANGES.slot.min && target <= RANGES.slot.max;
+    if (isSlot) selectSlot(project, target, createId);
     return;
   }
-  const track = getPattern(project, shownSlot).tracks[target];
+  const track = findPattern(project, shownSlot)?.tracks[target];
   if (track !== undefined) track.muted = !track.muted;
 }

@@ -3,8 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   applyRemoteAction,
   bindControl,
-  findFiredBinding,
+  findControlBinding,
   findPressedControl,
+  type RemoteControl,
   type RemoteTarget,
 } from '@/src/midi/remoteControl';
 import type { MidiMessage } from '@/src/services/midi';
@@ -27,18 +28,16 @@ export function createRemoteStore(
 ): RemoteStore {
   const { editProject } = projectStore.getState();
 
-  function fireBinding(message: MidiMessage): void {
+  function fireBinding(control: RemoteControl): void {
     const { project } = projectStore.getState();
-    const binding = findFiredBinding(project.remoteBindings, message);
+    const binding = findControlBinding(project.remoteBindings, control);
     if (binding === undefined) return;
     const shownSlot = playbackStore.getState().playingSlot ?? project.activeSlot;
     editProject((draft, createId) => applyRemoteAction(draft, binding, shownSlot, createId));
   }
 
   return createStore((set, get) => {
-    function learnBinding(message: MidiMessage, target: RemoteTarget): void {
-      const control = findPressedControl(message);
-      if (control === null) return;
+    function learnBinding(control: RemoteControl, target: RemoteTarget): void {
       editProject((draft, createId) => bindControl(draft, control, target, createId));
       set({ learningTarget: null });
     }
@@ -47,9 +46,11 @@ export function createRemoteStore(
       learningTarget: null,
       setLearningTarget: (learningTarget) => set({ learningTarget }),
       handleMessage(message) {
+        const control = findPressedControl(projectStore.getState().project.remoteBindings, message);
+        if (control === null) return;
         const { learningTarget } = get();
-        if (learningTarget === null) fireBinding(message);
-        else learnBinding(message, learningTarget);
+        if (learningTarget === null) fireBinding(control);
+        else learnBinding(control, learningTarget);
       },
     };
   });
