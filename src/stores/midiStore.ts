@@ -48,6 +48,15 @@ export function findActiveInput(state: MidiState): MidiEndpoint | undefined {
   );
 }
 
+/** `denied` means that the input is the network session and local-network access is off. */
+export type InputStatus = 'active' | 'unselected' | 'disconnected' | 'denied';
+
+export function getInputStatus(state: MidiState): InputStatus {
+  if (state.selectedInputId === null) return 'unselected';
+  if (!isEndpointAllowed(state, state.selectedInputId)) return 'denied';
+  return findActiveInput(state) === undefined ? 'disconnected' : 'active';
+}
+
 export function createMidiStore(services: StandaloneServices, storage: BufferedStorage): MidiStore {
   const { ports, link, localNetwork, lifecycle } = services;
 

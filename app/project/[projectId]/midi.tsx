@@ -1,0 +1,1 @@
+export { MidiSettingsScreen as default } from '@/src/screens/midiSettings/MidiSettingsScreen';

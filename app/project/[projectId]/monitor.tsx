@@ -1,0 +1,1 @@
+export { MidiMonitorScreen as default } from '@/src/screens/midiMonitor/MidiMonitorScreen';
