@@ -2,9 +2,8 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
-import { loadScenario } from './preview/loadScenario';
+import { getRequestedScenarioName, loadScenario } from './preview/loadScenario';
 
-const scenarioName = new URLSearchParams(window.location.search).get('scenario') ?? 'fresh';
-const scenarioElement = loadScenario(scenarioName);
+const scenarioElement = loadScenario(getRequestedScenarioName());
 
 registerRootComponent(() => scenarioElement);

@@ -1,4 +1,5 @@
 import type { LinkService, LinkStatus, LocalNetworkAccess } from '@/src/services/network';
+import type { Unsubscribe } from '@/src/services/subscription';
 
 import { createEmitter } from './emitter';
 
@@ -29,9 +30,13 @@ export interface FakeLocalNetwork extends LocalNetworkAccess {
   decision: 'granted' | 'denied';
   requestCount: number;
   openSettingsCount: number;
+  /** Changes `decision` and notifies `onDecisionChange`. The app learns of it only by asking. */
+  setDecision: (decision: 'granted' | 'denied') => void;
+  onDecisionChange: (listener: () => void) => Unsubscribe;
 }
 
 export function createFakeLocalNetwork(): FakeLocalNetwork {
+  const decisionChanges = createEmitter();
   const localNetwork: FakeLocalNetwork = {
     decision: 'granted',
     requestCount: 0,
@@ -41,6 +46,11 @@ export function createFakeLocalNetwork(): FakeLocalNetwork {
       return Promise.resolve(localNetwork.decision);
     },
     openSystemSettings: () => localNetwork.openSettingsCount++,
+    onDecisionChange: decisionChanges.subscribe,
+    setDecision(decision) {
+      localNetwork.decision = decision;
+      decisionChanges.emit();
+    },
   };
   return localNetwork;
 }

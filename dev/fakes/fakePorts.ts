@@ -4,6 +4,7 @@ import {
   type MidiEndpoint,
   type MidiPorts,
 } from '@/src/services/midi';
+import type { Unsubscribe } from '@/src/services/subscription';
 
 import { createEmitter } from './emitter';
 
@@ -25,11 +26,13 @@ export interface FakePorts extends MidiPorts {
   /** Simulates plugging devices in and out. */
   setDevices: (changes: Partial<Devices>) => void;
   getRouting: () => { outputIds: string[]; inputId: string | null };
+  onInputChange: (listener: () => void) => Unsubscribe;
 }
 
 /** Starts with `DRUM_MACHINE` and `CONTROLLER` connected. */
 export function createFakePorts(): FakePorts {
   const endpointChanges = createEmitter();
+  const inputChanges = createEmitter();
   const devices: Devices = {
     outputs: [DRUM_MACHINE],
     inputs: [CONTROLLER],
@@ -44,7 +47,11 @@ export function createFakePorts(): FakePorts {
     getNetworkConnectionCount: () => devices.networkConnectionCount,
     onEndpointsChange: endpointChanges.subscribe,
     selectOutputs: (endpointIds) => (outputIds = endpointIds),
-    selectInput: (endpointId) => (inputId = endpointId),
+    selectInput(endpointId) {
+      inputId = endpointId;
+      inputChanges.emit();
+    },
+    onInputChange: inputChanges.subscribe,
     getRouting: () => ({ outputIds, inputId }),
     setDevices(changes) {
       Object.assign(devices, changes);

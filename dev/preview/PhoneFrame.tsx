@@ -1,14 +1,20 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const MIN_FRAMED_WINDOW_WIDTH = 1000;
 
+interface PhoneFrameProps extends PropsWithChildren {
+  /** Shown beside the phone, and only in a desktop window. */
+  sidePanel?: ReactNode;
+}
+
 /** Shows `children` at phone size in a desktop window, and full size in a smaller one. */
-export function PhoneFrame({ children }: PropsWithChildren) {
+export function PhoneFrame({ sidePanel, children }: PhoneFrameProps) {
   const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
   return (
     <View style={[styles.fullSize, isFramed && styles.backdrop]}>
       <View style={isFramed ? styles.phone : styles.fullSize}>{children}</View>
+      {isFramed && sidePanel}
     </View>
   );
 }

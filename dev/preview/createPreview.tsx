@@ -9,6 +9,7 @@ import { runInRealTime } from '../fakes/runInRealTime';
 import { storeInitialState, type InitialState } from '../fixtures/initialState';
 
 import { BROWSER_FILES } from './browserFiles';
+import { DevicePanel } from './DevicePanel';
 import { PhoneFrame } from './PhoneFrame';
 
 interface PreviewOptions extends InitialState {
@@ -51,7 +52,7 @@ export function createPreview({
     storage: storage ?? fakes.storage,
   };
   return (
-    <PhoneFrame>
+    <PhoneFrame sidePanel={<DevicePanel fakes={fakes} />}>
       <App services={services} />
     </PhoneFrame>
   );
