@@ -1,30 +1,9 @@
-import type { MetricLevel } from '@/src/project/beatPositions';
 import { getElement } from '@/src/project/getElement';
 import type { Step, Track } from '@/src/project/trackSchema';
 
+import { rankFlipCandidates, type FlipCandidates } from './flipCandidates';
 import type { MutationContext } from './mutationContext';
-import { countHits, listMutableIndices, rankCandidates, type Candidate } from './stepSelection';
-
-const ADDITION_WEIGHTS: Record<MetricLevel, number> = {
-  downbeat: 1.5,
-  beat: 1.5,
-  backbeat: 1.5,
-  eighth: 4,
-  sixteenth: 1.5,
-  finer: 0.25,
-};
-
-const REMOVAL_WEIGHTS: Record<MetricLevel, number> = {
-  downbeat: 0.1,
-  beat: 1,
-  backbeat: 0.25,
-  eighth: 8,
-  sixteenth: 16,
-  finer: 24,
-};
-
-/** Multiplies the weight of a rest whose offset within the beat the track plays in another beat. */
-const REPEATED_OFFSET_FACTOR = 2;
+import { countHits, listMutableIndices, type Candidate } from './stepSelection';
 
 /** Divides the weight of a flip for each hit by which the count has already drifted that way. */
 const DRIFT_PENALTY = 5;
@@ -32,19 +11,12 @@ const DRIFT_PENALTY = 5;
 /** How far Shift moves a hit, unless no hit has a rest that close. */
 const SHIFT_DISTANCE_STEPS = 2;
 
-interface Candidates {
-  additions: Candidate[];
-  removals: Candidate[];
-}
-
-/** Returns the number of steps that `mutateTriggers` flips, which is the same for every seed. */
-export function getTriggerChangeCount(track: Track): number {
+/** `restCount` and `hitCount` count only the steps that may change. */
+function getFlipCount(track: Track, restCount: number, hitCount: number): number {
   const requestedCount = Math.max(
     1,
     Math.round((track.randomizer.mutateAmount * track.length) / 100),
   );
-  const restCount = listMutableIndices(track, (step) => !step.on).length;
-  const hitCount = listMutableIndices(track, (step) => step.on).length;
   const removableCount = Math.min(hitCount, Math.max(0, countHits(track.steps, track.length) - 1));
 
   switch (track.mutation.style) {
@@ -59,31 +31,15 @@ export function getTriggerChangeCount(track: Track): number {
   }
 }
 
-function rankFlips(track: Track, { positions, seed }: MutationContext): Candidates {
-  const playedOffsets = positions
-    .filter((_, stepIndex) => stepIndex < track.length && track.steps[stepIndex]?.on)
-    .map((position) => position.offsetTicks);
-
-  function getAdditionWeight(stepIndex: number): number {
-    const { level, offsetTicks } = getElement(positions, stepIndex);
-    const factor = playedOffsets.includes(offsetTicks) ? REPEATED_OFFSET_FACTOR : 1;
-    return ADDITION_WEIGHTS[level] * factor;
-  }
-
-  function getRemovalWeight(stepIndex: number): number {
-    return REMOVAL_WEIGHTS[getElement(positions, stepIndex).level];
-  }
-
-  const restIndices = listMutableIndices(track, (step) => !step.on);
-  const hitIndices = listMutableIndices(track, (step) => step.on);
-  return {
-    additions: rankCandidates(restIndices, getAdditionWeight, seed),
-    removals: rankCandidates(hitIndices, getRemovalWeight, seed),
-  };
+/** Returns the number of steps that `mutateTriggers` flips, which is the same for every seed. */
+export function getTriggerChangeCount(track: Track): number {
+  const restCount = listMutableIndices(track, (step) => !step.on).length;
+  const hitCount = listMutableIndices(track, (step) => step.on).length;
+  return getFlipCount(track, restCount, hitCount);
 }
 
 function selectMixFlips(
-  { additions, removals }: Candidates,
+  { additions, removals }: FlipCandidates,
   flipCount: number,
   initialHitCount: number,
   baselineHitCount: number,
@@ -103,7 +59,7 @@ function selectMixFlips(
 
 /** Returns the best-ranked hit and rest at most `maxDistance` apart, or no candidates. */
 function findShiftPair(
-  { additions, removals }: Candidates,
+  { additions, removals }: FlipCandidates,
   length: number,
   maxDistance: number,
 ): Candidate[] {
@@ -117,7 +73,11 @@ function findShiftPair(
   return [];
 }
 
-function selectShiftFlips(candidates: Candidates, flipCount: number, length: number): Candidate[] {
+function selectShiftFlips(
+  candidates: FlipCandidates,
+  flipCount: number,
+  length: number,
+): Candidate[] {
   const flips: Candidate[] = [];
   let { additions, removals } = candidates;
   let maxDistance = SHIFT_DISTANCE_STEPS;
@@ -132,8 +92,8 @@ function selectShiftFlips(candidates: Candidates, flipCount: number, length: num
 }
 
 function selectFlips(track: Track, context: MutationContext): Candidate[] {
-  const flipCount = getTriggerChangeCount(track);
-  const candidates = rankFlips(track, context);
+  const candidates = rankFlipCandidates(track, context);
+  const flipCount = getFlipCount(track, candidates.additions.length, candidates.removals.length);
   switch (track.mutation.style) {
     case 'mix':
       return selectMixFlips(
