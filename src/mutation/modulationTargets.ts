@@ -5,8 +5,10 @@ import { RATIO_CONDITIONS, type Condition } from '@/src/project/options';
 import { getHighestPlayableDegree, getOctaveDegree, getStepDegree } from '@/src/project/scales';
 import type { MutationSettings, Step, Track } from '@/src/project/trackSchema';
 
+import { getDynamicBand, getVelocitySpan } from './dynamicBands';
 import type { MutationContext } from './mutationContext';
 import { deriveSeed, getRandomFraction, getRandomInteger } from './random';
+import { isInLoopEnd } from './stepSelection';
 import { getMaxMovement, getReachableRange } from './valueMovement';
 
 export type ModulationTarget = keyof MutationSettings['targets'];
@@ -20,9 +22,6 @@ interface TargetRule {
   isEligible: (hit: Step, position: BeatPosition) => boolean;
   createMutator: (track: Track, depth: number, context: MutationContext) => HitMutator;
 }
-
-/** The velocity difference from which a track counts as having accents and ghost notes. */
-const MIN_ACCENT_CONTRAST = 10;
 
 /** The chance, at full depth, that a single hit becomes a ratchet. */
 const RATCHET_CHANCES: Record<MetricLevel, number> = {
@@ -40,16 +39,15 @@ const LOOP_END_FACTOR = 2;
 /** The chance, at full depth, that an unconditional hit gets an A:B condition. */
 const CONDITION_CHANCE = 0.5;
 
+/** The chance, at full depth, that the note on a downbeat moves; it carries the harmony. */
+const DOWNBEAT_PITCH_CHANCE = 0.2;
+
 function getVelocityRange({ randomizer }: Track): NumberRange {
   return { min: randomizer.velMin, max: randomizer.velMax };
 }
 
 function getProbabilityRange({ randomizer }: Track): NumberRange {
   return { min: randomizer.probMin, max: randomizer.probMax };
-}
-
-function listBaselineHits(track: Track, { baselineSteps }: MutationContext): Step[] {
-  return baselineSteps.slice(0, track.length).filter((step) => step.on);
 }
 
 function isRatioCondition(condition: Condition): boolean {
@@ -73,17 +71,16 @@ const velocityRule: TargetRule = {
   createMutator(track, depth, context) {
     const range = getVelocityRange(track);
     const maxMovement = getMaxMovement(range, depth);
-    const velocities = listBaselineHits(track, context).map((hit) => hit.velocity);
-    const contrast = Math.max(...velocities) - Math.min(...velocities);
-    const midpoint = Math.min(...velocities) + contrast / 2;
-    // Accents and ghost notes each stay out of the middle half of the baseline's velocity span.
-    const accentRange = { ...range, min: Math.max(range.min, Math.ceil(midpoint + contrast / 4)) };
-    const ghostRange = { ...range, max: Math.min(range.max, Math.floor(midpoint - contrast / 4)) };
+    // The baseline's dynamics hold over many mutations; the current ones differ after a randomize.
+    const baselineSpan = getVelocitySpan(context.baselineSteps, track.length);
+    const currentSpan = getVelocitySpan(track.steps, track.length);
 
     return (hit, stepIndex) => {
-      const dynamicRange = hit.velocity > midpoint ? accentRange : ghostRange;
-      const allowedRange = contrast >= MIN_ACCENT_CONTRAST ? dynamicRange : range;
-      const { min, max } = getReachableRange(hit.velocity, allowedRange, maxMovement);
+      const reachable = getReachableRange(hit.velocity, range, maxMovement);
+      const baselineBand = getDynamicBand(hit.velocity, baselineSpan);
+      const currentBand = getDynamicBand(hit.velocity, currentSpan);
+      const min = Math.max(reachable.min, baselineBand.min, currentBand.min);
+      const max = Math.min(reachable.max, baselineBand.max, currentBand.max);
       hit.velocity = getRandomInteger(context.seed, stepIndex, min, max);
     };
   },
@@ -108,7 +105,7 @@ const ratchetRule: TargetRule = {
   createMutator(track, depth, { positions, seed }) {
     const range = { min: 1, max: track.randomizer.ratchetMax };
     return (hit, stepIndex) => {
-      const loopFactor = stepIndex >= 0.75 * track.length ? LOOP_END_FACTOR : 1;
+      const loopFactor = isInLoopEnd(stepIndex, track.length) ? LOOP_END_FACTOR : 1;
       const chance =
         hit.ratchet > 1 ? 1 : RATCHET_CHANCES[getElement(positions, stepIndex).level] * loopFactor;
       if (!rollChance(seed, stepIndex, depth * chance)) return;
@@ -135,13 +132,14 @@ const conditionRule: TargetRule = {
 const pitchRule: TargetRule = {
   hasRoom: (track) => track.noteMode === 'scale',
   isEligible: () => true,
-  createMutator(track, depth, context) {
-    const baselineDegrees = listBaselineHits(track, context).map(getStepDegree);
-    const maxDegree = Math.max(getOctaveDegree(track), ...baselineDegrees);
+  createMutator(track, depth, { positions, baselineSteps, seed }) {
+    const baselineHits = baselineSteps.slice(0, track.length).filter((step) => step.on);
+    const maxDegree = Math.max(getOctaveDegree(track), ...baselineHits.map(getStepDegree));
     const range = { min: 1, max: getHighestPlayableDegree(track, maxDegree) };
     return (hit, stepIndex) => {
-      if (!rollChance(context.seed, stepIndex, depth)) return;
-      const directionSeed = deriveSeed(context.seed, stepIndex);
+      const isDownbeat = getElement(positions, stepIndex).level === 'downbeat';
+      if (!rollChance(seed, stepIndex, depth * (isDownbeat ? DOWNBEAT_PITCH_CHANCE : 1))) return;
+      const directionSeed = deriveSeed(seed, stepIndex);
       hit.scaleDegree = getNeighborValue(getStepDegree(hit), range, directionSeed);
     };
   },
