@@ -18,11 +18,11 @@ export const DEFAULT_DENSITIES: Record<DrumRole, number> = {
   kick: 25,
   snare: 19,
   clap: 13,
-  hat: 63,
+  hat: 50,
   openHat: 13,
   crash: 6,
   melody: 38,
-  other: 9,
+  other: 7,
 };
 
 /** Infers the role from the track's mapping label or, without one, its General MIDI note. */

@@ -92,7 +92,8 @@ export function createVariationStore(
     const previous = store.getState().variations[track.id];
     const isSounding = pattern.slot === playingSlot;
     if (!isSounding || findHeldSnapshot(previous) !== undefined) {
-      return previous?.isSounding === !isSounding ? { ...previous, isSounding } : previous;
+      if (previous === undefined || previous.isSounding === isSounding) return previous;
+      return { ...previous, isSounding };
     }
 
     const id = `${runId}:${getGenerationIndex(track, barIndex)}`;
