@@ -1,7 +1,57 @@
-import { ProjectScreen } from '@/src/screens/shared/ProjectScreen';
-import { useProjectStore } from '@/src/stores/projectHooks';
+import { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Box } from '@/src/components/Box';
+import { useIsShortWindow, useRootSize } from '@/src/hooks/useRootSize';
+import { useShownSlot } from '@/src/stores/projectHooks';
+
+import { useToolbarActions } from './actions';
+import type { StepAddress } from './grid/gridContext';
+import { ShortHeader } from './header/ShortHeader';
+import { TallHeader } from './header/TallHeader';
+import { PlayheadContext, useClockPlayhead } from './playhead';
+import { getScreenLayout } from './screenLayout';
+import { BottomBar } from './transport/BottomBar';
+import { usePanelState } from './usePanelState';
+import { Workspace } from './Workspace';
 
 export function SequencerScreen() {
-  const name = useProjectStore((state) => state.project.name);
-  return <ProjectScreen title={name}>{null}</ProjectScreen>;
+  const insets = useSafeAreaInsets();
+  const rootSize = useRootSize();
+  const isShort = useIsShortWindow();
+  const slot = useShownSlot();
+  const playhead = useClockPlayhead();
+  const panel = usePanelState(slot);
+  const toolbarActions = useToolbarActions(slot, panel);
+  const [, setEditedStep] = useState<StepAddress | null>(null);
+
+  const safeSize = {
+    width: rootSize.width - insets.left - insets.right,
+    height: rootSize.height - insets.top - insets.bottom,
+  };
+  const layout = getScreenLayout({ safeSize, isShort, isPanelOpen: panel.isOpen });
+
+  return (
+    <Box flex={1} backgroundColor="background">
+      <PlayheadContext value={playhead}>
+        <Box
+          flex={1}
+          style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+        >
+          {isShort ? (
+            <ShortHeader
+              slot={slot}
+              width={safeSize.width}
+              panel={panel}
+              toolbarActions={toolbarActions}
+            />
+          ) : (
+            <TallHeader slot={slot} layout={layout} />
+          )}
+          <Workspace slot={slot} layout={layout} panel={panel} onEditStep={setEditedStep} />
+          {!isShort && <BottomBar width={safeSize.width} toolbarActions={toolbarActions} />}
+        </Box>
+      </PlayheadContext>
+    </Box>
+  );
 }

@@ -1,0 +1,42 @@
+import type { Size } from '@/src/hooks/useLayoutSize';
+
+export const SIDE_PANEL_WIDTH = 340;
+const MIN_GRID_WIDTH = 320;
+const MIN_TABLET_SIZE = 700;
+/** Below this height, the slot row and the bottom panel together leave too little of the grid. */
+const MIN_HEIGHT_FOR_SLOTS_AND_PANEL = 720;
+
+export interface ScreenLayout {
+  isShort: boolean;
+  isTablet: boolean;
+  /** Where the open mutation panel sits; `cover` replaces the grid. */
+  panelPlacement: 'bottom' | 'side' | 'cover' | null;
+  /** Whether the slot row folds into the header to make room for the bottom panel. */
+  isHeaderCondensed: boolean;
+  gridWidth: number;
+}
+
+interface WindowState {
+  /** The window without its safe-area insets. */
+  safeSize: Size;
+  isShort: boolean;
+  isPanelOpen: boolean;
+}
+
+function getPanelPlacement({ safeSize, isShort, isPanelOpen }: WindowState) {
+  if (!isPanelOpen) return null;
+  if (!isShort) return 'bottom';
+  return safeSize.width >= SIDE_PANEL_WIDTH + MIN_GRID_WIDTH ? 'side' : 'cover';
+}
+
+export function getScreenLayout(windowState: WindowState): ScreenLayout {
+  const { width, height } = windowState.safeSize;
+  const panelPlacement = getPanelPlacement(windowState);
+  return {
+    isShort: windowState.isShort,
+    isTablet: Math.min(width, height) >= MIN_TABLET_SIZE,
+    panelPlacement,
+    isHeaderCondensed: panelPlacement === 'bottom' && height < MIN_HEIGHT_FOR_SLOTS_AND_PANEL,
+    gridWidth: panelPlacement === 'side' ? width - SIDE_PANEL_WIDTH : width,
+  };
+}

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { Box } from '@/src/components/Box';
+import { Touchable } from '@/src/components/Touchable';
+import { usePlaybackStore, useProjectStore } from '@/src/stores/projectHooks';
+import { TOUCH_TARGET } from '@/src/theme/theme';
+
+import { SlotFace } from './SlotFace';
+import { getSlotStatus, SLOTS } from './slotStatus';
+import { useSelectSlot } from './useSelectSlot';
+
+function SlotButton({ slot }: { slot: number }) {
+  const selectSlot = useSelectSlot();
+  const playingSlot = usePlaybackStore((state) => state.playingSlot);
+  const status = useProjectStore(({ project }) => getSlotStatus(project, playingSlot, slot));
+  return (
+    <Touchable
+      aria-label={status === 'filled' ? `Pattern ${slot}` : `Pattern ${slot}, ${status}`}
+      onPress={() => selectSlot(slot)}
+      style={styles.target}
+    >
+      <SlotFace slot={slot} status={status} />
+    </Touchable>
+  );
+}
+
+export function SlotRow() {
+  return (
+    <Box flexDirection="row" height={TOUCH_TARGET}>
+      {SLOTS.map((slot) => (
+        <SlotButton key={slot} slot={slot} />
+      ))}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({ target: { flex: 1, padding: 3 } });
