@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/src/components/Box';
 import { useIsShortWindow, useRootSize } from '@/src/hooks/useRootSize';
+import { StepEditorSheet } from '@/src/screens/stepEditor/StepEditorSheet';
 import { useShownSlot } from '@/src/stores/projectHooks';
 
 import { useToolbarActions } from './actions';
@@ -23,7 +24,7 @@ export function SequencerScreen() {
   const playhead = useClockPlayhead();
   const panel = usePanelState(slot);
   const toolbarActions = useToolbarActions(slot, panel);
-  const [, setEditedStep] = useState<StepAddress | null>(null);
+  const [editedStep, setEditedStep] = useState<StepAddress | null>(null);
 
   const safeSize = {
     width: rootSize.width - insets.left - insets.right,
@@ -52,6 +53,13 @@ export function SequencerScreen() {
           {!isShort && <BottomBar width={safeSize.width} toolbarActions={toolbarActions} />}
         </Box>
       </PlayheadContext>
+      {editedStep && (
+        <StepEditorSheet
+          trackId={editedStep.trackId}
+          initialStepIndex={editedStep.stepIndex}
+          onClose={() => setEditedStep(null)}
+        />
+      )}
     </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { Size } from '@/src/hooks/useLayoutSize';
 
-export const SIDE_PANEL_WIDTH = 340;
+export const SIDE_PANEL_WIDTH = 344;
 const MIN_GRID_WIDTH = 320;
 const MIN_TABLET_SIZE = 700;
 /** Below this height, the slot row and the bottom panel together leave too little of the grid. */
