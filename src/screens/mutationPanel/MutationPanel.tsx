@@ -61,6 +61,7 @@ export function MutationPanel(props: MutationPanelProps) {
   if (location === undefined) return null;
 
   const { pattern, track } = location;
+  const isSide = placement === 'side';
   const icon = size.width >= MIN_WIDTH_FOR_ICON ? 'mutate' : undefined;
   return (
     <Animated.View testID="mutation-panel" style={surfaceStyle} onLayout={handleLayout}>
@@ -69,7 +70,7 @@ export function MutationPanel(props: MutationPanelProps) {
           location={location}
           isPinMode={isPinMode}
           onPinModeChange={onPinModeChange}
-          onClose={placement === 'side' ? onClose : undefined}
+          onClose={isSide ? onClose : undefined}
         />
         <PillGroup label="Mutation" options={TAB_OPTIONS} value={tab} onChange={setTab} />
         {tab === 'triggers' && <TriggersTab track={track} />}
@@ -78,12 +79,18 @@ export function MutationPanel(props: MutationPanelProps) {
             location={location}
             laneId={laneId}
             onLaneChange={setLaneId}
-            isInScrollingPanel={size.height < PANEL_HEIGHT}
+            isInScrollingPanel={isSide && size.height < PANEL_HEIGHT}
           />
         )}
         {tab === 'auto' && <AutoTab location={location} />}
       </ScrollView>
-      <Box flexDirection="row" gap="s" paddingBottom="s" style={styles.column}>
+      <Box
+        flexDirection="row"
+        gap="s"
+        paddingTop={isSide ? 'xs' : 'none'}
+        paddingBottom="s"
+        style={styles.column}
+      >
         <Box minWidth={SECONDARY_BUTTONS_WIDTH} flexDirection="row" gap="s">
           {tab === 'auto' ? <AutoOptionsButton track={track} /> : <BaselineButtons track={track} />}
         </Box>

@@ -1,17 +1,16 @@
 import { Text } from '@/src/components/Text';
-import type { ColorName } from '@/src/theme/colors';
 
 interface StatusLineProps {
-  color?: ColorName;
+  isWarning: boolean;
   children: string;
 }
 
 /** Always one line high, so that a change of text moves nothing around it. */
-export function StatusLine({ color = 'secondaryText', children }: StatusLineProps) {
+export function StatusLine({ isWarning, children }: StatusLineProps) {
   return (
     <Text
       variant="caption"
-      color={color}
+      color={isWarning ? 'warning' : 'secondaryText'}
       numberOfLines={1}
       adjustsFontSizeToFit
       paddingVertical="xxs"

@@ -12,7 +12,7 @@ import { formatCount } from '../../shared/textFormat';
 
 const REST_HEIGHT = 2;
 const MIN_HIT_HEIGHT = 5;
-const MAX_HIT_HEIGHT = 17;
+const MAX_HIT_HEIGHT = 15;
 
 function getStepHeight({ on, velocity }: Step): number {
   if (!on) return REST_HEIGHT;
@@ -83,7 +83,14 @@ export function EmptyGenerationCard() {
 
 const styles = StyleSheet.create({
   target: { flex: 1, minHeight: TOUCH_TARGET },
-  card: { flexGrow: 1, justifyContent: 'center', gap: 2, paddingHorizontal: 5, borderWidth: 1.5 },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 1,
+    marginBottom: 6,
+    paddingHorizontal: 5,
+    borderWidth: 1.5,
+  },
   steps: { height: MAX_HIT_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
   step: { flex: 1, borderRadius: 1 },
 });

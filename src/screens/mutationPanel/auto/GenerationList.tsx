@@ -33,7 +33,10 @@ export function GenerationList({ location, variation }: GenerationListProps) {
   }
 
   return (
-    <Box flexGrow={1} paddingTop="xxs">
+    <>
+      <StatusLine isWarning={blockedReason !== undefined}>
+        {blockedReason ?? describeVariation(variation)}
+      </StatusLine>
       <Box flexGrow={1} flexDirection="row" gap="s">
         {Array.from({ length: MAX_SNAPSHOT_COUNT - snapshots.length }, (_, index) => (
           <EmptyGenerationCard key={index} />
@@ -50,9 +53,6 @@ export function GenerationList({ location, variation }: GenerationListProps) {
           />
         ))}
       </Box>
-      <StatusLine color={blockedReason === undefined ? undefined : 'warning'}>
-        {blockedReason ?? describeVariation(variation)}
-      </StatusLine>
-    </Box>
+    </>
   );
 }

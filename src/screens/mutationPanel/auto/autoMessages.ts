@@ -44,12 +44,12 @@ export function getIdleNotice(track: Track, meter: Meter, clockKind: ClockKind):
     detail:
       mode === 'vary'
         ? 'Each one starts again from your beat.'
-        : `Each builds on the last. Your beat returns every ${cycleLength}.`,
+        : `Each builds on the last, in rounds of ${cycleLength}.`,
     isWarning: false,
   };
 }
 
-/** Returns the hint below the listed generations. */
+/** Returns the hint above the listed generations. */
 export function describeVariation({ heldSnapshotId, isSounding }: Variation): string {
   if (heldSnapshotId !== null) return 'Keep this variation, or tap it again to move on.';
   return isSounding

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     right: 0,
     height: 2,
     marginBottom: -1,
-    opacity: 0.7,
+    opacity: 0.75,
   },
   caption: { position: 'absolute', left: -4, right: -4, fontSize: 9, textAlign: 'center' },
 });

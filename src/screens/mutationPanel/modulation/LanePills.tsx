@@ -94,5 +94,5 @@ export function LanePills({ track, lanes, selectedLaneId, onSelect }: LanePillsP
 const styles = StyleSheet.create({
   // The row runs under the panel's margins, so that a cut-off pill shows that it scrolls.
   scrollView: { flexGrow: 0, marginHorizontal: -16 },
-  pills: { gap: 6, paddingHorizontal: 16 },
+  pills: { gap: 4, paddingHorizontal: 16 },
 });

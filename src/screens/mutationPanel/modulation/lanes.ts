@@ -2,14 +2,9 @@ import { listModulationTargets, type ModulationTarget } from '@/src/mutation/mod
 import { listLaneCcs } from '@/src/project/ccLanes';
 import { getElement } from '@/src/project/getElement';
 import { MAX_CC_LOCK_COUNT, RANGES, type NumberRange } from '@/src/project/limits';
-import { formatNote } from '@/src/project/noteNames';
+import { formatScaleNote } from '@/src/project/noteNames';
 import type { Condition } from '@/src/project/options';
-import {
-  getHighestPlayableDegree,
-  getOctaveDegree,
-  getScalePitch,
-  getStepDegree,
-} from '@/src/project/scales';
+import { getHighestPlayableDegree, getOctaveDegree, getStepDegree } from '@/src/project/scales';
 import { findCcLock, setCcLock } from '@/src/project/stepEdits';
 import type { Step, Track } from '@/src/project/trackSchema';
 
@@ -70,7 +65,7 @@ function createPitchLane(track: Track): Lane {
     isEditable: (step) => step.on,
     getValue: getStepDegree,
     setValue: (draft, value) => (draft.scaleDegree = value),
-    formatValue: (step) => formatNote(getScalePitch(track, getStepDegree(step))),
+    formatValue: (step) => formatScaleNote(track, getStepDegree(step)),
   };
 }
 
