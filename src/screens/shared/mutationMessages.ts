@@ -59,3 +59,9 @@ export function findModulationDisabledReason(track: Track, meter: Meter): string
     ? 'There is no room to move. Raise the depth or widen the range.'
     : 'These targets can change none of the hits. Unpin a hit or switch on another target.';
 }
+
+/** Returns the `disabledReason` of "Randomize pattern". */
+export function findRandomizeDisabledReason(tracks: readonly Track[]): string | undefined {
+  const canChange = tracks.some((track) => findProtectionReason(track) === undefined);
+  return canChange ? undefined : 'Every track is locked or fully pinned. Unlock or unpin one.';
+}
