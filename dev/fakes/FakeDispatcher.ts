@@ -35,6 +35,9 @@ export class FakeDispatcher {
   /** Drops the queued events and releases the sounding notes at `tick`. */
   endRun(tick: number): void {
     this.queuedEvents = [];
+    this.soundingNotes.sort(
+      (left, right) => left.status - right.status || left.data1 - right.data1,
+    );
     this.releaseNotes(
       () => true,
       () => tick,

@@ -7,9 +7,9 @@ import { createNoteOff, FakeDispatcher } from './FakeDispatcher';
 import { createFakeMonitor } from './fakeMonitor';
 import { FakeTimeline } from './FakeTimeline';
 import {
+  createTimeAdvancer,
   LOOK_AHEAD_NS,
   NANOSECONDS_PER_MS,
-  PROCESS_INTERVAL_MS,
   type SentEvent,
   type SimulatedCore,
 } from './simulatedCore';
@@ -81,7 +81,8 @@ export function createFakeCore(): SimulatedCore {
     positionUpdates.emit();
   }
 
-  function process(): void {
+  function runCycle(timeNs: number): void {
+    nowNs = timeNs;
     if (preview !== null && nowNs >= preview.releaseTimeNs) releasePreview();
     if (isPlaying) {
       dispatcher.dispatchUntil(getHorizonTick(), timeline.getTick(nowNs - MAX_LATENESS_NS));
@@ -103,7 +104,7 @@ export function createFakeCore(): SimulatedCore {
     },
     stop,
     setTempo(tempo) {
-      timeline.anchor(getHorizonTick(), nowNs + LOOK_AHEAD_NS);
+      timeline.anchor(getHorizonTick(), timeline.getTimeNs(getHorizonTick()));
       timeline.tempo = tempo;
     },
     // The fake has no Link peers, and without them both timelines behave alike.
@@ -129,12 +130,6 @@ export function createFakeCore(): SimulatedCore {
       monitor.logMessage('received', message, (nowNs - runStartNs) / 1e9);
       inputMessages.emit(message);
     },
-    advanceTime(durationMs) {
-      const endNs = nowNs + Math.round(durationMs * NANOSECONDS_PER_MS);
-      while (nowNs < endNs) {
-        nowNs = Math.min(endNs, nowNs + PROCESS_INTERVAL_MS * NANOSECONDS_PER_MS);
-        process();
-      }
-    },
+    advanceTime: createTimeAdvancer(runCycle),
   };
 }

@@ -27,3 +27,18 @@ export interface SimulatedCore {
   injectInput: (message: MidiMessage) => void;
   onSend: (listener: (event: SentEvent) => void) => Unsubscribe;
 }
+
+/** Returns an `advanceTime` that calls `runCycle` at each interval and at the end time. */
+export function createTimeAdvancer(
+  runCycle: (timeNs: number) => void,
+  intervalMs = PROCESS_INTERVAL_MS,
+): SimulatedCore['advanceTime'] {
+  let timeNs = 0;
+  return (durationMs) => {
+    const endTimeNs = timeNs + Math.round(durationMs * NANOSECONDS_PER_MS);
+    while (timeNs < endTimeNs) {
+      timeNs = Math.min(endTimeNs, timeNs + intervalMs * NANOSECONDS_PER_MS);
+      runCycle(timeNs);
+    }
+  };
+}
