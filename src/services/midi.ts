@@ -30,7 +30,7 @@ export interface MidiMonitor {
 
 /** As an output, the app's virtual source; as an input, its virtual destination. Always listed. */
 export const VIRTUAL_PORT_ID = 'virtual';
-/** The network session. Always listed; it is enabled only while selected. */
+/** The network session. Always listed; it is enabled when first selected. */
 export const NETWORK_SESSION_ID = 'network';
 
 export interface MidiEndpoint {
@@ -40,6 +40,11 @@ export interface MidiEndpoint {
   /** `app` is a virtual endpoint of another app. */
   kind: 'hardware' | 'app' | 'virtual' | 'network';
 }
+
+export const BUILT_IN_ENDPOINTS: readonly MidiEndpoint[] = [
+  { id: VIRTUAL_PORT_ID, name: 'Virtual port', kind: 'virtual' },
+  { id: NETWORK_SESSION_ID, name: 'Network session', kind: 'network' },
+];
 
 export interface MidiPorts {
   listOutputs: () => MidiEndpoint[];

@@ -1,7 +1,8 @@
 import type { AppLifecycle, FileExchange, Haptics, KeyValueStorage, RandomSource } from './device';
+import type { HostDocument } from './hostDocument';
 import type { MidiInput, MidiMonitor, MidiPorts } from './midi';
 import type { LinkService, LocalNetworkAccess } from './network';
-import type { EventDispatcher, Transport } from './timing';
+import type { EventDispatcher, PositionSource, Transport } from './timing';
 
 /** The device access that the standalone app and each plugin instance have in common. */
 export interface CommonServices {
@@ -21,4 +22,9 @@ export interface StandaloneServices extends CommonServices {
   localNetwork: LocalNetworkAccess;
   ports: MidiPorts;
   transport: Transport;
+}
+
+export interface PluginServices extends CommonServices {
+  hostClock: PositionSource;
+  hostDocument: HostDocument;
 }
