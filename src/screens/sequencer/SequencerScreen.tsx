@@ -44,6 +44,7 @@ export function SequencerScreen() {
               slot={slot}
               width={safeSize.width}
               panel={panel}
+              isGridCovered={layout.panelPlacement === 'cover'}
               toolbarActions={toolbarActions}
             />
           ) : (

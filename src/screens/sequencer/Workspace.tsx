@@ -48,6 +48,7 @@ export function Workspace({ slot, layout, panel, onEditStep }: WorkspaceProps) {
           slot={slot}
           width={layout.gridWidth}
           isTablet={layout.isTablet}
+          isDense={layout.isGridDense}
           selectedTrackId={panel.isOpen ? panel.selectedTrackId : null}
           isPinMode={panel.isPinMode}
           onSelectTrack={panel.selectTrack}

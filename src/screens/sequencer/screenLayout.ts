@@ -7,12 +7,12 @@ const MIN_TABLET_SIZE = 700;
 const MIN_HEIGHT_FOR_SLOTS_AND_PANEL = 720;
 
 export interface ScreenLayout {
-  isShort: boolean;
   isTablet: boolean;
   /** Where the open mutation panel sits; `cover` replaces the grid. */
   panelPlacement: 'bottom' | 'side' | 'cover' | null;
   /** Whether the slot row folds into the header to make room for the bottom panel. */
   isHeaderCondensed: boolean;
+  isGridDense: boolean;
   gridWidth: number;
 }
 
@@ -32,11 +32,12 @@ function getPanelPlacement({ safeSize, isShort, isPanelOpen }: WindowState) {
 export function getScreenLayout(windowState: WindowState): ScreenLayout {
   const { width, height } = windowState.safeSize;
   const panelPlacement = getPanelPlacement(windowState);
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
   return {
-    isShort: windowState.isShort,
-    isTablet: Math.min(width, height) >= MIN_TABLET_SIZE,
+    isTablet,
     panelPlacement,
     isHeaderCondensed: panelPlacement === 'bottom' && height < MIN_HEIGHT_FOR_SLOTS_AND_PANEL,
+    isGridDense: windowState.isShort || (windowState.isPanelOpen && !isTablet),
     gridWidth: panelPlacement === 'side' ? width - SIDE_PANEL_WIDTH : width,
   };
 }

@@ -11,14 +11,26 @@ import { TOUCH_TARGET } from '@/src/theme/theme';
 
 import { useGrid } from './gridContext';
 
-export function AddTrackButton({ slot, trackCount }: { slot: number; trackCount: number }) {
+interface AddTrackButtonProps {
+  slot: number;
+  trackCount: number;
+  onAdded: () => void;
+}
+
+export function AddTrackButton({ slot, trackCount, onAdded }: AddTrackButtonProps) {
   const { metrics } = useGrid();
   const editProject = useProjectStore((state) => state.editProject);
+
+  function handlePress() {
+    editProject((draft, createId) => addTrack(draft, slot, createId));
+    onAdded();
+  }
+
   return (
     <Touchable
       aria-label="Add track"
       disabledReason={trackCount >= MAX_TRACK_COUNT ? LIMIT_MESSAGES.tracks : undefined}
-      onPress={() => editProject((draft, createId) => addTrack(draft, slot, createId))}
+      onPress={handlePress}
       style={[styles.button, { marginHorizontal: metrics.margin }]}
     >
       <Icon name="add" size={20} color="accent" />

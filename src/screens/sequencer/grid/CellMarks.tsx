@@ -58,7 +58,7 @@ export function ComfortMarks(props: MarksProps) {
       {change !== null && <ChangeMark {...props} heightFraction={0.56} />}
       {step.pinned && (
         <View style={styles.cornerPin}>
-          <Icon name="pin" size={13} color={getMarkColor(step, 0.78)} />
+          <Icon name="pin" size={13} color={getMarkColor(step, 0.72)} />
         </View>
       )}
       {caption !== null && (

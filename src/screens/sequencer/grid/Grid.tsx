@@ -2,13 +2,13 @@ import { memo, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Box } from '@/src/components/Box';
-import { listBeatPositions } from '@/src/project/beatPositions';
+import { listBeatPositions, type BeatPosition } from '@/src/project/beatPositions';
 import { getPattern } from '@/src/project/lookup';
 import { useProjectStore } from '@/src/stores/projectHooks';
 import { useAppTheme } from '@/src/theme/theme';
 
 import { GridContext, type GridState } from './gridContext';
-import { getGridMetrics } from './gridMetrics';
+import { getGridMetrics, type GridMetrics, type Page } from './gridMetrics';
 import { PagePills } from './PagePills';
 import { Ruler } from './Ruler';
 import { TrackList } from './TrackList';
@@ -17,37 +17,52 @@ interface GridProps extends Pick<GridState, 'isPinMode' | 'onSelectTrack' | 'onE
   slot: number;
   width: number;
   isTablet: boolean;
+  isDense: boolean;
   /** The mutation panel's track; `null` while the panel is closed. */
   selectedTrackId: string | null;
 }
 
-function usePatternStructure(slot: number) {
-  return useProjectStore(
+function useBeatPositions(slot: number, stepCount: number): BeatPosition[] {
+  const meter = useProjectStore(
     useShallow(({ project }) => {
-      const { stepCount, tsNum, tsDen, clockDivider } = getPattern(project, slot);
-      return { stepCount, tsNum, tsDen, clockDivider };
+      const { tsNum, tsDen, clockDivider } = getPattern(project, slot);
+      return { tsNum, tsDen, clockDivider };
     }),
+  );
+  return useMemo(() => listBeatPositions(meter, stepCount), [meter, stepCount]);
+}
+
+function useGridMetrics({ width, isTablet, isDense }: GridProps, stepCount: number): GridMetrics {
+  const tokens = useAppTheme().grid;
+  const isComfort = useProjectStore((state) => state.project.layout === 'comfort');
+  return useMemo(
+    () => getGridMetrics({ width, stepCount, tokens, isComfort, isTablet, isDense }),
+    [width, stepCount, tokens, isComfort, isTablet, isDense],
   );
 }
 
-/** Shows one page of a pattern. Only the user turns the page, so it never turns under a finger. */
-export const Grid = memo(function Grid(props: GridProps) {
-  const { slot, width, isTablet, selectedTrackId, isPinMode, onSelectTrack, onEditStep } = props;
-  const tokens = useAppTheme().grid;
-  const isComfort = useProjectStore((state) => state.project.layout === 'comfort');
-  const structure = usePatternStructure(slot);
+/** Returns the current page, and a function that turns to the page of a step. */
+function usePage(stepCount: number, columnCount: number): [Page, (stepIndex: number) => void] {
   // A step, unlike a page index, stays in view when the layout or the orientation changes.
   const [visibleStepIndex, setVisibleStepIndex] = useState(0);
-  const isPanelOpen = selectedTrackId !== null;
+  const pageIndex = Math.floor(Math.min(visibleStepIndex, stepCount - 1) / columnCount);
+  const page = useMemo(
+    () => ({ firstStepIndex: pageIndex * columnCount, columnCount }),
+    [pageIndex, columnCount],
+  );
+  return [page, setVisibleStepIndex];
+}
 
-  const grid = useMemo((): GridState => {
-    const { stepCount } = structure;
-    const metrics = getGridMetrics({ width, stepCount, tokens, isComfort, isTablet });
-    const { columnCount } = metrics;
-    const pageIndex = Math.floor(Math.min(visibleStepIndex, stepCount - 1) / columnCount);
-    const page = { firstStepIndex: pageIndex * columnCount, columnCount };
-    const positions = listBeatPositions(structure, stepCount);
-    return {
+/** Shows one page of a pattern. Playback does not turn the page, so it never turns under a finger. */
+export const Grid = memo(function Grid(props: GridProps) {
+  const { slot, selectedTrackId, isPinMode, onSelectTrack, onEditStep } = props;
+  const stepCount = useProjectStore(({ project }) => getPattern(project, slot).stepCount);
+  const positions = useBeatPositions(slot, stepCount);
+  const metrics = useGridMetrics(props, stepCount);
+  const [page, showStep] = usePage(stepCount, metrics.columnCount);
+  const isPanelOpen = selectedTrackId !== null;
+  const grid = useMemo<GridState>(
+    () => ({
       metrics,
       page,
       stepCount,
@@ -56,27 +71,17 @@ export const Grid = memo(function Grid(props: GridProps) {
       isPinMode,
       onSelectTrack,
       onEditStep,
-    };
-  }, [
-    structure,
-    width,
-    tokens,
-    isComfort,
-    isTablet,
-    visibleStepIndex,
-    isPanelOpen,
-    isPinMode,
-    onSelectTrack,
-    onEditStep,
-  ]);
+    }),
+    [metrics, page, stepCount, positions, isPanelOpen, isPinMode, onSelectTrack, onEditStep],
+  );
 
-  const { margin, headerWidth, pageCount } = grid.metrics;
+  const { isComfort, margin, headerWidth, pageCount } = metrics;
   return (
     <GridContext value={grid}>
       <Box flex={1}>
         <Box flexDirection="row" alignItems="flex-end" style={{ paddingHorizontal: margin }}>
           <Box width={isComfort ? '100%' : headerWidth}>
-            {pageCount > 1 && <PagePills onSelectPage={setVisibleStepIndex} />}
+            {pageCount > 1 && <PagePills onSelectPage={showStep} />}
           </Box>
           {!isComfort && <Ruler />}
         </Box>

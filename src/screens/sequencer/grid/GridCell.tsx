@@ -9,7 +9,7 @@ import { ComfortMarks, CompactMarks } from './CellMarks';
 import { useGrid } from './gridContext';
 import type { CellValue } from './paintStroke';
 
-const LONG_PRESS_MS = 380;
+const LONG_PRESS_MS = 450;
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Edit step' }];
 
 /** The size that the cells of one row share. */

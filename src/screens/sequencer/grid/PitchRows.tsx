@@ -11,8 +11,6 @@ import { useGrid } from './gridContext';
 import { GridText } from './GridText';
 
 const MIN_LABEL_WIDTH = 36;
-/** A pitch row is this much lower than a drum row, so that an octave fits on a phone. */
-const HEIGHT_REDUCTION = 6;
 
 /** One row per scale degree, highest first. */
 export function PitchRows(content: TrackContent) {
@@ -40,7 +38,7 @@ export function PitchRows(content: TrackContent) {
               {...content}
               degree={degree}
               width={metrics.headerWidth + metrics.cellsWidth - labelWidth}
-              cellHeight={metrics.cellHeight - HEIGHT_REDUCTION}
+              cellHeight={metrics.pitchCellHeight}
               rowGap={metrics.cellGap}
             />
           </Box>

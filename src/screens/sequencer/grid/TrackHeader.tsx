@@ -2,19 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
-import type { Track } from '@/src/project/trackSchema';
 import { TOUCH_TARGET } from '@/src/theme/theme';
 
 import { useGrid } from './gridContext';
 import { MuteButton } from './MuteButton';
-import { TrackName } from './TrackName';
+import { TrackName, type TrackNameProps } from './TrackName';
 
-interface TrackHeaderProps {
-  track: Track;
-  trackIndex: number;
-  isSelected: boolean;
-  /** Whether the header has a line of its own above the cells. */
-  isStacked: boolean;
+interface TrackHeaderProps extends TrackNameProps {
   isExpanded: boolean;
   onToggleExpanded: () => void;
 }

@@ -42,6 +42,10 @@ export function TrackList({ slot, selectedTrackId }: TrackListProps) {
     selectedTrackId,
   );
 
+  function scrollToNewTrack() {
+    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd({ animated: false }));
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -62,7 +66,7 @@ export function TrackList({ slot, selectedTrackId }: TrackListProps) {
           />
         </View>
       ))}
-      <AddTrackButton slot={slot} trackCount={trackIds.length} />
+      <AddTrackButton slot={slot} trackCount={trackIds.length} onAdded={scrollToNewTrack} />
       {selectedTrackId === null && <FirstUseHint slot={slot} />}
     </ScrollView>
   );

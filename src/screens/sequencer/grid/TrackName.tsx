@@ -1,66 +1,62 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/src/components/Box';
 import { Icon } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
-import { isAutoMutating } from '@/src/mutation/generations';
 import { useProjectNavigation } from '@/src/navigation/navigation';
-import { isMappingSlotMissing } from '@/src/project/trackNote';
 import type { Track } from '@/src/project/trackSchema';
 import { useProjectStore } from '@/src/stores/projectHooks';
 
 import { useGrid } from './gridContext';
 import { GridText } from './GridText';
-import { describeTrackBadges, formatMainTrackDetail, formatTrackDetails } from './trackDetails';
+import { describeBadges, getTrackStatus, type TrackStatus } from './trackStatus';
 
-interface TrackNameProps {
+export interface TrackNameProps {
   track: Track;
   trackIndex: number;
   isSelected: boolean;
-  /** Puts the details beside the name instead of below it. */
+  /** Whether the header has a line of its own above the cells. */
   isStacked: boolean;
 }
 
-function TrackStatus({ track, isStacked }: Pick<TrackNameProps, 'track' | 'isStacked'>) {
-  const { metrics, stepCount } = useGrid();
-  const mapping = useProjectStore((state) => state.project.activeMapping);
-  const isAuto = isAutoMutating(track);
-
-  function getDetailText(): string {
-    if (isStacked) return formatTrackDetails(track, mapping, stepCount);
-    const mainDetail = formatMainTrackDetail(track, stepCount);
-    if (metrics.isTablet) return mainDetail || formatTrackDetails(track, mapping, stepCount);
-    return isAuto ? '' : mainDetail;
-  }
-
-  const detailText = getDetailText();
+function StatusLine({ detailText, isAuto, isLocked, isSlotMissing }: TrackStatus) {
+  const { isComfort } = useGrid().metrics;
   return (
-    <View style={[styles.status, (isStacked || metrics.isTablet) && styles.spaciousStatus]}>
+    <Box flexDirection="row" alignItems="center" gap={isComfort ? 's' : 'xs'}>
       {detailText !== '' && (
-        <GridText variant={metrics.isComfort ? 'footnote' : 'caption'} style={styles.shrinking}>
+        <GridText variant={isComfort ? 'footnote' : 'caption'} style={styles.shrinking}>
           {detailText}
         </GridText>
       )}
       {isAuto && (
-        <View style={styles.status}>
+        <Box flexShrink={1} flexDirection="row" alignItems="center" gap="xxs">
           <Icon name="mutate" size={11} color="accent" />
-          <GridText variant="captionStrong" color="accent">
+          <GridText variant="captionStrong" color="accent" style={styles.shrinking}>
             Auto
           </GridText>
-        </View>
+        </Box>
       )}
-      {track.randomLocked && <Icon name="locked" size={12} color="secondaryText" />}
-      {isMappingSlotMissing(track, mapping) && <Icon name="warning" size={14} color="warning" />}
-    </View>
+      {isLocked && <Icon name="locked" size={12} color="secondaryText" />}
+      {isSlotMissing && <Icon name="warning" size={14} color="warning" />}
+    </Box>
   );
 }
 
 /** Selects the track and, unless the mutation panel is open, opens its settings. */
 export function TrackName({ track, trackIndex, isSelected, isStacked }: TrackNameProps) {
   const { openScreen } = useProjectNavigation();
-  const { metrics, isPanelOpen, onSelectTrack } = useGrid();
-  const badges = useProjectStore(({ project }) =>
-    describeTrackBadges(track, project.activeMapping),
-  );
+  const { metrics, stepCount, isPanelOpen, onSelectTrack } = useGrid();
+  const mapping = useProjectStore((state) => state.project.activeMapping);
+  const columnSize = metrics.isTablet ? 'medium' : 'narrow';
+  const status = getTrackStatus(track, {
+    mapping,
+    stepCount,
+    headerSize: isStacked ? 'full' : columnSize,
+  });
+  const badgeText = describeBadges(status);
+  const hasStatus = status.detailText !== '' || badgeText !== '';
+  // A name without a space would wrap in the middle of a word.
+  const canWrap = !isStacked && track.name.includes(' ') && (metrics.isTablet || !hasStatus);
   const isLarge = metrics.isComfort || metrics.isTablet;
 
   function handlePress() {
@@ -71,33 +67,27 @@ export function TrackName({ track, trackIndex, isSelected, isStacked }: TrackNam
   return (
     <Touchable
       aria-label={isPanelOpen ? `Select ${track.name}` : `${track.name} settings`}
-      aria-valuetext={badges}
+      aria-valuetext={badgeText}
       aria-selected={isSelected}
       onPress={handlePress}
-      style={[styles.button, isStacked && styles.stackedButton]}
+      style={isStacked ? styles.line : styles.column}
     >
       <GridText
         variant={isLarge ? 'subheadStrong' : 'captionStrong'}
         color={track.muted ? 'secondaryText' : 'text'}
+        numberOfLines={canWrap ? 2 : 1}
         style={[styles.shrinking, !isLarge && styles.smallName]}
       >
         {track.name}
       </GridText>
-      <TrackStatus track={track} isStacked={isStacked} />
+      {hasStatus && <StatusLine {...status} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, justifyContent: 'center', paddingRight: 2 },
-  stackedButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: 8,
-  },
+  column: { flex: 1, justifyContent: 'center', paddingRight: 2 },
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 2 },
   smallName: { fontSize: 12, letterSpacing: -0.2 },
   shrinking: { flexShrink: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  spaciousStatus: { gap: 6 },
 });

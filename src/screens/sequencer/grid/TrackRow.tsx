@@ -61,7 +61,7 @@ function TrackRowContent(props: TrackRowProps & { track: Track }) {
           degree={null}
           width={metrics.cellsWidth}
           cellHeight={metrics.cellHeight}
-          rowGap={metrics.isComfort ? metrics.cellGap : 6}
+          rowGap={metrics.rowGap}
         />
       )}
     </Box>

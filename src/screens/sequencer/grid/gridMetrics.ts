@@ -8,6 +8,8 @@ const MIN_COLUMN_COUNT = 8;
 
 const PHONE_SIZES = { margin: 8, headerWidth: 100, extraCellHeight: 0 };
 const TABLET_SIZES = { margin: 14, headerWidth: 164, extraCellHeight: 14 };
+const DENSE_HEIGHT_REDUCTION = 6;
+const COMPACT_ROW_GAP = 6;
 
 interface GridOptions {
   width: number;
@@ -15,6 +17,8 @@ interface GridOptions {
   tokens: Theme['grid'];
   isComfort: boolean;
   isTablet: boolean;
+  /** Lowers the compact rows, where a short window or the mutation panel leaves little height. */
+  isDense: boolean;
 }
 
 export interface GridMetrics {
@@ -30,12 +34,14 @@ export interface GridMetrics {
   /** The width of one row of cells, including half a `cellGap` at each end. */
   cellsWidth: number;
   cellHeight: number;
+  pitchCellHeight: number;
+  rowGap: number;
   cellGap: number;
   cellRadius: number;
 }
 
 export function getGridMetrics(options: GridOptions): GridMetrics {
-  const { width, stepCount, tokens, isComfort, isTablet } = options;
+  const { width, stepCount, tokens, isComfort, isTablet, isDense } = options;
   const sizes = isTablet ? TABLET_SIZES : PHONE_SIZES;
   const headerWidth = isComfort ? 0 : sizes.headerWidth;
   const maxColumnCount = width >= MIN_WIDE_WIDTH ? tokens.wideStepCount : tokens.narrowStepCount;
@@ -43,6 +49,7 @@ export function getGridMetrics(options: GridOptions): GridMetrics {
     min: Math.max(MIN_COLUMN_COUNT, maxColumnCount / 2),
     max: maxColumnCount,
   });
+  const denseCellHeight = tokens.cellHeight - DENSE_HEIGHT_REDUCTION;
   return {
     isComfort,
     isTablet,
@@ -51,7 +58,9 @@ export function getGridMetrics(options: GridOptions): GridMetrics {
     columnCount,
     pageCount: Math.ceil(stepCount / columnCount),
     cellsWidth: width - 2 * sizes.margin - headerWidth,
-    cellHeight: tokens.cellHeight + sizes.extraCellHeight,
+    cellHeight: isDense && !isComfort ? denseCellHeight : tokens.cellHeight + sizes.extraCellHeight,
+    pitchCellHeight: denseCellHeight,
+    rowGap: isComfort ? tokens.cellGap : COMPACT_ROW_GAP,
     cellGap: tokens.cellGap,
     cellRadius: tokens.cellRadius,
   };

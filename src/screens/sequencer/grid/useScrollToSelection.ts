@@ -20,20 +20,21 @@ export function useScrollToSelection(
   const [rowHeights, setRowHeights] = useState<Record<string, number>>({});
   const scrollOffset = useRef(0);
 
+  const heights = trackIds.map((trackId) => rowHeights[trackId] ?? 0);
+  const selectedIndex = trackIds.findIndex((trackId) => trackId === selectedTrackId);
+  const rowHeight = heights[selectedIndex] ?? 0;
+  const rowTop = heights.slice(0, selectedIndex).reduce((sum, height) => sum + height, 0);
+
   useEffect(() => {
-    if (selectedTrackId === null) return;
-    const rowHeight = rowHeights[selectedTrackId];
-    if (rowHeight === undefined) return;
-    const rowTop = trackIds
-      .slice(0, trackIds.indexOf(selectedTrackId))
-      .reduce((sum, trackId) => sum + (rowHeights[trackId] ?? 0), 0);
+    // `rowHeight` is 0 without a selection and before the row's first layout.
+    if (rowHeight === 0) return;
     const minOffset = rowTop + rowHeight - viewportHeight;
     const y = Math.min(rowTop, Math.max(minOffset, scrollOffset.current));
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
-  }, [scrollViewRef, trackIds, selectedTrackId, rowHeights, viewportHeight, isMotionReduced]);
+  }, [scrollViewRef, rowTop, rowHeight, viewportHeight, isMotionReduced]);
 
   function handleRowLayout(trackId: string, { nativeEvent }: LayoutChangeEvent) {
-    setRowHeights((heights) => ({ ...heights, [trackId]: nativeEvent.layout.height }));
+    setRowHeights((previous) => ({ ...previous, [trackId]: nativeEvent.layout.height }));
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {

@@ -21,23 +21,29 @@ import { fitHeaderControls } from './headerControls';
 import { MoreMenu } from './MoreMenu';
 import { OutputBanner } from './OutputBanner';
 import { SongIndicator } from './SongIndicator';
+import { useSelectTrackItem } from './useSelectTrackItem';
 
 interface ShortHeaderProps {
   slot: number;
   width: number;
   panel: PanelState;
+  /** Whether the mutation panel hides the track names. */
+  isGridCovered: boolean;
   toolbarActions: MenuItem[];
 }
 
 /** One row that replaces the title bar, the slots, the toolbar and the transport. */
-export function ShortHeader({ slot, width, panel, toolbarActions }: ShortHeaderProps) {
+export function ShortHeader(props: ShortHeaderProps) {
+  const { slot, width, panel, isGridCovered, toolbarActions } = props;
   const isStandalone = useIsStandalone();
   const isSongOn = useProjectStore((state) => isSongActive(state.project.song));
   const canUndo = useCanUndo(slot);
   const undo = useMutationStore((state) => state.undo);
+  const selectTrackItem = useSelectTrackItem(slot, panel);
   const controls = fitHeaderControls({ width, isStandalone, isSongOn });
 
   const menuItems = [...toolbarActions, useLayoutAction(), useInstantSwitchAction()];
+  if (isGridCovered) menuItems.unshift(selectTrackItem);
   if (canUndo && !controls.hasUndoButton) {
     menuItems.unshift({ label: 'Undo', icon: 'undo', onSelect: undo });
   }

@@ -28,16 +28,19 @@ export function TallHeader({ slot, layout }: { slot: number; layout: ScreenLayou
   const summary = useProjectStore(({ project }) => formatPatternSummary(getPattern(project, slot)));
   const isSongOn = useProjectStore((state) => isSongActive(state.project.song));
   const hasRoomForBanner = isTablet || panelPlacement === null;
+  // Beside the slot picker and the song chip, only a few letters of the title would fit.
+  const hasSongChip = isHeaderCondensed && isSongOn;
+  const titles = hasSongChip && !isTablet ? {} : { title: name, subtitle: summary };
 
   return (
     <>
       <HeaderBar
-        title={name}
-        subtitle={summary}
+        {...titles}
         leading={
           <>
             {isStandalone && <CloseProjectButton />}
             {isHeaderCondensed && <SlotPicker slot={slot} />}
+            {hasSongChip && <SongIndicator appearance="chip" />}
           </>
         }
         trailing={
@@ -50,7 +53,7 @@ export function TallHeader({ slot, layout }: { slot: number; layout: ScreenLayou
       {!isHeaderCondensed && (
         <Box paddingHorizontal={isTablet ? 'm' : 's'} paddingVertical="xs">
           {isStandalone && hasRoomForBanner && <OutputBanner />}
-          <SlotRow />
+          <SlotRow hasThumbnails={isTablet} />
           {isSongOn && <SongIndicator appearance="bar" />}
         </Box>
       )}

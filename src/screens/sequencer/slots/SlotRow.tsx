@@ -7,9 +7,12 @@ import { TOUCH_TARGET } from '@/src/theme/theme';
 
 import { SlotFace } from './SlotFace';
 import { getSlotStatus, SLOTS } from './slotStatus';
+import { SlotThumbnail } from './SlotThumbnail';
 import { useSelectSlot } from './useSelectSlot';
 
-function SlotButton({ slot }: { slot: number }) {
+const THUMBNAIL_ROW_HEIGHT = 58;
+
+function SlotButton({ slot, hasThumbnail }: { slot: number; hasThumbnail: boolean }) {
   const selectSlot = useSelectSlot();
   const playingSlot = usePlaybackStore((state) => state.playingSlot);
   const status = useProjectStore(({ project }) => getSlotStatus(project, playingSlot, slot));
@@ -19,16 +22,18 @@ function SlotButton({ slot }: { slot: number }) {
       onPress={() => selectSlot(slot)}
       style={styles.target}
     >
-      <SlotFace slot={slot} status={status} />
+      <SlotFace slot={slot} status={status}>
+        {hasThumbnail && <SlotThumbnail slot={slot} />}
+      </SlotFace>
     </Touchable>
   );
 }
 
-export function SlotRow() {
+export function SlotRow({ hasThumbnails = false }: { hasThumbnails?: boolean }) {
   return (
-    <Box flexDirection="row" height={TOUCH_TARGET}>
+    <Box flexDirection="row" height={hasThumbnails ? THUMBNAIL_ROW_HEIGHT : TOUCH_TARGET}>
       {SLOTS.map((slot) => (
-        <SlotButton key={slot} slot={slot} />
+        <SlotButton key={slot} slot={slot} hasThumbnail={hasThumbnails} />
       ))}
     </Box>
   );

@@ -110,7 +110,7 @@ export function TempoControl({ size }: { size: keyof typeof SIZES }) {
   const isHostClock = usePlaybackStore((state) => state.clockKind === 'host');
   const Tempo = isHostClock ? HostTempo : EditableTempo;
   return (
-    <Box width={width} flexShrink={1}>
+    <Box width={width} flexShrink={1} paddingLeft="xxs">
       <Tempo tempo={tempo}>
         <Box height={numeralHeight} justifyContent="flex-end">
           <Text
