@@ -60,6 +60,7 @@ export function Menu({ items, anchor, onClose }: MenuProps) {
   const rootSize = useRootSize();
   const insets = useSafeAreaInsets();
   const containerRef = useRef<View>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [anchorFrame, setAnchorFrame] = useState<LayoutRectangle | null>(null);
   const [{ height }, handleMenuLayout] = useLayoutSize();
   const entrance = useEntranceStyle({ initialScale: 0.9 });
@@ -110,7 +111,12 @@ export function Menu({ items, anchor, onClose }: MenuProps) {
         onLayout={handleMenuLayout}
       >
         <Animated.View role="menu" style={[surface, entrance]}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.rows}>
+          <ScrollView
+            ref={scrollViewRef}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.rows}
+            onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+          >
             {items.map((item) => (
               <MenuRow key={item.label} item={item} onPress={() => onClose(item)} />
             ))}
