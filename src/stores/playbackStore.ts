@@ -144,8 +144,12 @@ export function createPlaybackStore(
       getPlayheadMotion: () =>
         getPlayheadMotion({ ...schedulerState, clockPosition: input.clock.getPosition() }),
 
-      getGenerationSteps: (track, meter) =>
-        input.resolveGeneration(track, meter, input.seed, get().barIndex),
+      getGenerationSteps(track, meter) {
+        // A new divider waits for the next bar, so this bar still has the segment's.
+        const { clockDivider } = schedulerState.position?.segment.pattern ?? meter;
+        const soundingMeter = { ...meter, clockDivider };
+        return input.resolveGeneration(track, soundingMeter, input.seed, get().barIndex);
+      },
 
       dispose() {
         get().stop();
