@@ -26,6 +26,9 @@ const REMOVAL_WEIGHTS: Record<MetricLevel, number> = {
 /** Multiplies the weight of a rest whose offset within the beat the track plays in another beat. */
 const REPEATED_OFFSET_FACTOR = 2;
 
+/** Multiplies the weight of a rest next to a hit, so that new hits fill gaps rather than cluster. */
+const ADJACENT_HIT_FACTOR = 0.5;
+
 /** Multiplies the weight of a flip in the last quarter of the loop. */
 const LOOP_END_FACTOR = 2;
 
@@ -36,6 +39,12 @@ const MISSING_BEAT_WEIGHT = 50;
 export interface FlipCandidates {
   additions: Candidate[];
   removals: Candidate[];
+}
+
+function hasAdjacentHit({ steps, length }: Track, stepIndex: number): boolean {
+  const previousStep = getElement(steps, (stepIndex + length - 1) % length);
+  const nextStep = getElement(steps, (stepIndex + 1) % length);
+  return previousStep.on || nextStep.on;
 }
 
 function rankAdditions(track: Track, context: MutationContext): Candidate[] {
@@ -50,9 +59,11 @@ function rankAdditions(track: Track, context: MutationContext): Candidate[] {
     (stepIndex) => {
       const { level, offsetTicks } = getElement(positions, stepIndex);
       if (offsetTicks === 0 && baselineSteps[stepIndex]?.on) return MISSING_BEAT_WEIGHT;
-      const offsetFactor = playedOffsets.has(offsetTicks) ? REPEATED_OFFSET_FACTOR : 1;
-      const loopFactor = isInLoopEnd(stepIndex, track.length) ? LOOP_END_FACTOR : 1;
-      return ADDITION_WEIGHTS[level] * offsetFactor * loopFactor;
+      let weight = ADDITION_WEIGHTS[level];
+      if (playedOffsets.has(offsetTicks)) weight *= REPEATED_OFFSET_FACTOR;
+      if (hasAdjacentHit(track, stepIndex)) weight *= ADJACENT_HIT_FACTOR;
+      if (isInLoopEnd(stepIndex, track.length)) weight *= LOOP_END_FACTOR;
+      return weight;
     },
     seed,
   );
