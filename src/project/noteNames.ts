@@ -50,6 +50,11 @@ export function formatNote(note: number): string {
   return formatPitch(note, SHARP_NAMES);
 }
 
+/** Formats a note's number and name, such as "60 · C4". */
+export function formatNumberedNote(note: number): string {
+  return `${note} · ${formatNote(note)}`;
+}
+
 /** Formats the pitch of `degree` with the accidental of the scale's key, such as "B♭3". */
 export function formatScaleNote(scale: Scale, degree: number): string {
   const isLeadingTone =
