@@ -20,3 +20,7 @@ export function findMappingPreset(
 ): MappingPreset | undefined {
   return [...userPresets, ...BUNDLED_MAPPINGS].find(({ id }) => id === presetId);
 }
+
+export function isBundledMapping(presetId: string): boolean {
+  return BUNDLED_MAPPINGS.some(({ id }) => id === presetId);
+}

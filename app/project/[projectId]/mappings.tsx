@@ -1,0 +1,1 @@
+export { MappingListScreen as default } from '@/src/screens/mappingList/MappingListScreen';
