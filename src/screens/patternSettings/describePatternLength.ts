@@ -24,5 +24,5 @@ export function describePatternLength(pattern: Meter & { stepCount: number }): s
 
   const stepsPerMeasure = measureTicks / getStepTicks(pattern.clockDivider);
   if (patternTicks % measureTicks === 0 || !Number.isInteger(stepsPerMeasure)) return description;
-  return `${description} A full bar takes ${formatCount(stepsPerMeasure, 'step')}.`;
+  return `${description} A bar has ${formatCount(stepsPerMeasure, 'step')}.`;
 }

@@ -34,6 +34,7 @@ export function ReorderableList<Item>(props: DraggableFlatListProps<Item>) {
         <DraggableFlatList
           {...scrollProps}
           containerStyle={styles.fill}
+ style={styles.scrollView}
           activationDistance={DRAG_ACTIVATION_DISTANCE}
           dragHitSlop={handleColumn}
           animationConfig={DROP_SPRING}
@@ -46,4 +47,9 @@ export function ReorderableList<Item>(props: DraggableFlatListProps<Item>) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Rows are measured against their containing blocks. If the scroll view were one, a browser
+  // would subtract its scroll offset, and a row of a scrolled list would drop at the wrong index.
+  scrollView: { position: 'static', transform: 'none' },
+});
