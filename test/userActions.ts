@@ -19,6 +19,18 @@ export async function selectMenuItem(menuName, itemName) {
   await pressControl('menuitem', itemName);
 }
 
+/** Opens a picker from the button `buttonName` and chooses an option. */
+export async function pickOption(buttonName, optionName) {
+  await pressButton(buttonName);
+  await pressControl('radio', optionName);
+}
+
+/** Presses Play and lets `durationMs` pass. Playback continues afterwards. */
+export async function playProject(durationMs) {
+  await pressButton('Play');
+  await advanceTime(durationMs);
+}
+
 /** Types `name` into the open name dialog and confirms it. */
 export async function submitName(name, confirmLabel) {
   fireEvent.changeText(screen.getByLabelText('Name'), name);
