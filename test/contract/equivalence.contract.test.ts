@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createNativeCore } from '@/dev/core/nativeCore';
 import { createFakeCore } from '@/dev/fakes/fakeCore';

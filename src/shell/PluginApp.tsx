@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { PluginStack } from '@/src/navigation/PluginStack';
+import { PluginFaultScreen } from '@/src/screens/pluginFault/PluginFaultScreen';
+import { loadPresets } from '@/src/stores/commonStores';
+import type { PluginStores } from '@/src/stores/pluginStores';
+
+import { AppShell } from './AppShell';
+
+/** The view of one plugin instance. */
+export function PluginApp({ stores }: { stores: PluginStores }) {
+  const { projectStores, fault, revision } = useStore(stores.documentStore);
+
+  useEffect(() => {
+    loadPresets(stores).catch(() =>
+      stores.toastStore.getState().showToast({
+        tone: 'warning',
+        message: 'Couldn’t load your presets',
+        detail: 'Reload the plugin to try again.',
+      }),
+    );
+  }, [stores]);
+
+  return (
+    <SafeAreaProvider>
+      <AppShell stores={stores} allowFontScaling={false}>
+        {fault === null ? (
+          <PluginStack key={revision} stores={projectStores} />
+        ) : (
+          <PluginFaultScreen fault={fault} onStartOver={stores.startOver} />
+        )}
+      </AppShell>
+    </SafeAreaProvider>
+  );
+}
