@@ -1,5 +1,5 @@
 import { buildTrack } from '@/dev/fixtures/buildProject';
-import { FOUR_FOUR, listHits } from '@/test/mutation/samples';
+import { FOUR_FOUR, getPercent, listHits, SEEDS } from '@/test/mutation/samples';
 
 import { createGenerationResolver, getGenerationIndex, isAutoMutating } from './generations';
 
@@ -77,6 +77,14 @@ describe('a generation', () => {
     const hitCounts = [0, 3, 4, 7, 8, 15, 16].map((bar) => listHits(resolveBar(track, bar)).length);
 
     expect(hitCounts).toEqual(expected);
+  });
+
+  it('of Evolve stays near the stored hit count to the end of the cycle', () => {
+    const track = buildAutoTrack({ mode: 'evolve', cycleLength: 16 }, { hits: 'xxxxxxx.xxxxxxx.' });
+
+    const hitCounts = SEEDS.map((seed) => listHits(resolveBar(track, 15, seed)).length);
+
+    expect(getPercent(hitCounts, (hitCount) => hitCount >= 12)).toBeGreaterThan(95);
   });
 
   it('of Evolve differs from the same one of the previous cycle', () => {

@@ -191,6 +191,17 @@ describe('the baseline', () => {
     expect(app.getSteps(SNARE_ID)).toEqual(randomizedSnare);
   });
 
+  it('keeps the hit count near its own through 100 presses of Mutate track', () => {
+    const app = openTracks({ tracks: [{ hits: 'xxxxxxx.xxxxxxx.' }] });
+
+    const hitCounts = Array.from({ length: 100 }, () => {
+      app.mutateTrack(TRACK_ID);
+      return listHits(app.getSteps()).length;
+    });
+
+    expect(Math.min(...hitCounts)).toBeGreaterThanOrEqual(10);
+  });
+
   it('receives manual step edits', () => {
     const app = openKit();
     app.mutateTrack(TRACK_ID);
