@@ -30,10 +30,10 @@ function getOffBeatLevel(
   subdivisionTicks: number,
   stepTicks: number,
 ): MetricLevel {
-  // With three steps to a beat, the last one is the shuffled eighth.
+  if (offsetTicks % subdivisionTicks === 0) return 'eighth';
+  // With three steps to two subdivisions, the last one is the shuffled eighth.
   const isShuffle = 3 * stepTicks === 2 * subdivisionTicks;
   if (isShuffle) return offsetTicks === 2 * stepTicks ? 'eighth' : 'sixteenth';
-  if (offsetTicks % subdivisionTicks === 0) return 'eighth';
   const isSixteenth = (2 * offsetTicks) % subdivisionTicks === 0;
   const isSixteenthTriplet = (3 * offsetTicks) % subdivisionTicks === 0;
   return isSixteenth || isSixteenthTriplet ? 'sixteenth' : 'finer';

@@ -8,7 +8,11 @@ const ROLE_MATCHERS: { role: DrumRole; labelPattern: RegExp; generalMidiNotes: n
   { role: 'kick', labelPattern: /kick|bass ?drum|\bbd\b/i, generalMidiNotes: [35, 36] },
   { role: 'snare', labelPattern: /snare|\bsd\b/i, generalMidiNotes: [38, 40] },
   { role: 'clap', labelPattern: /clap|\bcp\b/i, generalMidiNotes: [39] },
-  { role: 'openHat', labelPattern: /(open|pedal|long).*hat|\boh\b/i, generalMidiNotes: [44, 46] },
+  {
+    role: 'openHat',
+    labelPattern: /(open|pedal|long).*(hat|hh)|(hat|hh).*(open|pedal)|\boh\b/i,
+    generalMidiNotes: [44, 46],
+  },
   { role: 'hat', labelPattern: /hat|ride$|\b(hh|ch)\b/i, generalMidiNotes: [42, 51] },
   { role: 'crash', labelPattern: /crash|china|splash/i, generalMidiNotes: [49, 52, 55, 57] },
 ];

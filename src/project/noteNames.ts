@@ -37,7 +37,9 @@ export const SCALE_LABELS: Record<ScaleType, string> = {
 
 function getKeyNames({ scaleRoot, scaleType }: Scale): string[] {
   const majorRoot = (scaleRoot + RELATIVE_MAJOR_INTERVALS[scaleType]) % SEMITONES_PER_OCTAVE;
-  return FLAT_MAJOR_ROOTS.includes(majorRoot) ? FLAT_NAMES : SHARP_NAMES;
+  // Six sharps and six flats are the same key, but the sharps would make this root an E♯.
+  const isFLocrian = scaleType === 'locrian' && SHARP_NAMES[scaleRoot] === 'F';
+  return FLAT_MAJOR_ROOTS.includes(majorRoot) || isFLocrian ? FLAT_NAMES : SHARP_NAMES;
 }
 
 function formatPitch(pitch: number, names: string[]): string {
