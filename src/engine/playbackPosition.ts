@@ -5,7 +5,7 @@ import type { TickRange } from './events';
 import { createWrappedSegment, findWrapTick } from './hostCycle';
 import { getNextPatternSegment } from './patternSwitching';
 import { hasSameStructure, type Segment, type SongPosition } from './segment';
-import { enterSongEntry, getNextSongSegment } from './songChain';
+import { enterSongPass, getNextSongSegment } from './songChain';
 
 /**
  * The part of playback that is already decided. Everything after it, queued switches included,
@@ -19,7 +19,8 @@ export interface PlaybackPosition {
   cycle: TickRange | null;
 }
 
-function createFirstSegment(project: Project): Segment {
+/** Returns a segment from which the one at `tick` is at most one song pass away. */
+function createStartSegment(project: Project, tick: number): Segment {
   const segment: Segment = {
     startTick: 0,
     originTick: 0,
@@ -30,7 +31,7 @@ function createFirstSegment(project: Project): Segment {
     isSilent: false,
     wrapOffsetTicks: 0,
   };
-  return isSongActive(project.song) ? enterSongEntry(project, segment, 0, 0) : segment;
+  return isSongActive(project.song) ? enterSongPass(project, segment, tick) : segment;
 }
 
 /** Returns the position of a start or seek at `tick`, as if `project` had played from tick 0. */
@@ -39,7 +40,7 @@ export function locatePosition(
   tick: number,
   cycle: TickRange | null,
 ): PlaybackPosition {
-  const origin = { cursorTick: 0, segment: createFirstSegment(project), cycle: null };
+  const origin = { cursorTick: 0, segment: createStartSegment(project, tick), cycle: null };
   return {
     cursorTick: tick,
     segment: findSegmentBefore(project, origin, tick + 1),

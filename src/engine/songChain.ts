@@ -1,4 +1,5 @@
 import { getPattern } from '@/src/project/lookup';
+import { getBarTicks } from '@/src/project/meter';
 import type { Project, SongEntry } from '@/src/project/projectSchema';
 
 import {
@@ -37,6 +38,24 @@ export function enterSongEntry(
   return {
     ...enterPattern(previous, getPattern(project, entry.patternSlot), startTick),
     songPosition: { entryId: entry.id, originRepeatIndex: 0, entries },
+  };
+}
+
+/**
+ * Enters the first entry of the pass through the chain that contains `tick`. `origin` starts at
+ * tick 0. Skipping the earlier passes keeps the cost of a seek independent of its position.
+ */
+export function enterSongPass(project: Project, origin: Segment, tick: number): Segment {
+  let passTicks = 0;
+  let passBarCount = 0;
+  for (const { patternSlot, repeats } of project.song.entries) {
+    passTicks += repeats * getBarTicks(getPattern(project, patternSlot));
+    passBarCount += repeats;
+  }
+  const passIndex = project.song.loop ? Math.floor(tick / passTicks) : 0;
+  return {
+    ...enterSongEntry(project, origin, 0, passIndex * passTicks),
+    originBarIndex: passIndex * passBarCount,
   };
 }
 
