@@ -27,7 +27,8 @@ export function followClock(
   const hasCommittedSteps = previous !== null && previous.cursorTick > runStartTick;
   const start = hasCommittedSteps ? previous : locatePosition(project, runStartTick, cycle);
   const position = advancePosition(project, start, cursorTick);
-  if (isSameCycle(position.cycle, cycle)) return position;
+  const hasMissedWrap = wrapOffsetTicks > position.segment.wrapOffsetTicks;
+  if (isSameCycle(position.cycle, cycle) && !hasMissedWrap) return position;
 
   // The cycle changed at an unknown tick, so the predicted wraps may not have happened.
   const segment =

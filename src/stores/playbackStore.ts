@@ -35,7 +35,7 @@ export interface PlaybackState extends PlaybackStatus {
   getPlayheadMotion: () => PlayheadMotion | null;
   /** Returns the generation that an auto-mutating track of the playing pattern has in this bar. */
   getGenerationSteps: (track: Track, meter: Meter) => Step[];
-  /** Stops playback and detaches from the clock. */
+  /** Stops playback and detaches from the clock and the dispatcher, which outlive the project. */
   dispose: () => void;
 }
 
@@ -70,6 +70,12 @@ export function createPlaybackStore(
 
   return createStore((set, get) => {
     let schedulerState = updateScheduler();
+    let isDisposed = false;
+
+    /** A screen that is still unmounting must not drive the clock of the next project. */
+    function getControls(): ClockSource['controls'] {
+      return isDisposed ? null : input.clock.controls;
+    }
 
     function updateScheduler(): SchedulerState {
       const { project, clock } = input;
@@ -97,12 +103,13 @@ export function createPlaybackStore(
     }
 
     function changeInput(changes: Partial<SchedulerInput>): void {
+      if (isDisposed) return;
       input = { ...input, ...changes };
       publishState(updateScheduler());
     }
 
     function followClock(): void {
-      publishState(scheduler.advance());
+      if (!isDisposed) publishState(scheduler.advance());
     }
 
     let unsubscribeClock = initialClock.onPositionUpdate(followClock);
@@ -114,21 +121,23 @@ export function createPlaybackStore(
       isFillActive: false,
 
       play() {
-        input.clock.controls?.start();
+        getControls()?.start();
         followClock();
       },
 
       stop() {
-        input.clock.controls?.stop();
+        getControls()?.stop();
         followClock();
       },
 
-      setTempo(tempo) {
-        input.clock.controls?.setTempo(tempo);
+      setTempo(requestedTempo) {
+        const tempo = clampToRange(requestedTempo, RANGES.tempo);
+        getControls()?.setTempo(tempo);
         editProject((draft) => (draft.tempo = tempo));
       },
 
       setClockSource(kind) {
+        if (isDisposed) return;
         const clock = resolveClock(kind);
         const tempo = clampToRange(get().tempo, RANGES.tempo);
         clock.controls?.activate(tempo);
@@ -153,6 +162,7 @@ export function createPlaybackStore(
 
       dispose() {
         get().stop();
+        isDisposed = true;
         unsubscribeClock();
         unsubscribeProject();
         dispatcher.replaceBuffer({ runId: 0, currentRange: null, jumpRanges: [] });
