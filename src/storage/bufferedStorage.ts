@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from '@/src/services/device';
 
+import { createTaskQueue } from './taskQueue';
+
 const RETRY_DELAY_MS = 5000;
 
 /**
@@ -23,11 +25,14 @@ export function createBufferedStorage(
   onWriteError: (error: unknown) => void,
 ): BufferedStorage {
   const pendingValues = new Map<string, PendingValue>();
-  let lastFlush = Promise.resolve();
+  const enqueueTask = createTaskQueue();
+  /** A flush that has not started. Later calls share it, so that a slow disk builds no backlog. */
+  let queuedFlush: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isErrorReported = false;
 
   async function writePendingValues(): Promise<void> {
+    queuedFlush = null;
     clearTimeout(retryTimer);
     for (const [key, value] of pendingValues) {
       try {
@@ -42,8 +47,8 @@ export function createBufferedStorage(
   }
 
   function flush(): Promise<void> {
-    lastFlush = lastFlush.then(writePendingValues);
-    return lastFlush;
+    queuedFlush ??= enqueueTask(writePendingValues);
+    return queuedFlush;
   }
 
   function enqueueValue(key: string, value: PendingValue): void {
@@ -59,8 +64,12 @@ export function createBufferedStorage(
     },
 
     async listKeys(prefix) {
-      const keys = new Set([...pendingValues.keys(), ...(await storage.getAllKeys())]);
-      return [...keys].filter((key) => key.startsWith(prefix) && pendingValues.get(key) !== null);
+      // A write that completes during `getAllKeys` is in neither its result nor `pendingValues`.
+      const earlierValues = [...pendingValues];
+      const storedKeys = await storage.getAllKeys();
+      const latestValues = new Map([...earlierValues, ...pendingValues]);
+      const keys = new Set([...storedKeys, ...latestValues.keys()]);
+      return [...keys].filter((key) => key.startsWith(prefix) && latestValues.get(key) !== null);
     },
 
     write: enqueueValue,

@@ -30,12 +30,16 @@ function createPresetRepository<Item extends Preset>(
     .looseObject({ version: z.literal(PRESET_FORMAT_VERSION) })
     .transform((document) => presetSchema.parse(document));
 
+  async function readPreset(key: string): Promise<Item | null> {
+    const preset = await readDocument(storage, key, documentSchema);
+    // The key is the identity: saving or deleting must not affect a preset whose id this one repeats.
+    return preset && { ...preset, id: key.slice(keyPrefix.length) };
+  }
+
   return {
     async loadPresets() {
       const keys = await storage.listKeys(keyPrefix);
-      const documents = await Promise.all(
-        keys.map((key) => readDocument(storage, key, documentSchema)),
-      );
+      const documents = await Promise.all(keys.map(readPreset));
       const presets = documents.filter((document) => document !== null);
       return { presets, damagedCount: documents.length - presets.length };
     },

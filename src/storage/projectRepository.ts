@@ -24,6 +24,10 @@ export function getProjectKey(projectId: string): string {
   return PROJECT_KEY_PREFIX + projectId;
 }
 
+function mapSummariesById(summaries: ProjectSummary[]): Map<string, ProjectSummary> {
+  return new Map(summaries.map((summary) => [summary.id, summary]));
+}
+
 export interface ProjectRepository {
   /** Loads the index and reconciles it with the stored keys. */
   loadIndex: () => Promise<void>;
@@ -38,10 +42,12 @@ export function createProjectRepository(
   onIndexChange: (summaries: ProjectSummary[]) => void,
 ): ProjectRepository {
   let summariesById = new Map<string, ProjectSummary>();
+  let indexWriteCount = 0;
 
   function saveIndex(): void {
     const summaries = sortSummaries(summariesById.values());
     storage.write(PROJECT_INDEX_KEY, JSON.stringify(summaries));
+    indexWriteCount++;
     onIndexChange(summaries);
   }
 
@@ -55,42 +61,53 @@ export function createProjectRepository(
     }
   }
 
-  async function summarizeResult(id: string, result: ProjectParseResult): Promise<ProjectSummary> {
+  async function summarizeResult(
+    id: string,
+    result: ProjectParseResult,
+    indexedName = UNKNOWN_PROJECT_NAME,
+  ): Promise<ProjectSummary> {
     if (result.success) return summarizeProject(result.project);
     const document = await readDocument(storage, getProjectKey(id), namedDocumentSchema);
-    const name = document?.name ?? summariesById.get(id)?.name ?? UNKNOWN_PROJECT_NAME;
-    return { id, name: truncateName(name), fault: result.fault };
+    return { id, name: truncateName(document?.name ?? indexedName), fault: result.fault };
   }
 
   /** Reads a flagged document again, since an app update may be able to open it. */
-  async function reconcileSummary(projectId: string): Promise<ProjectSummary> {
-    const summary = summariesById.get(projectId);
-    if (summary?.fault === null) return summary;
-    return summarizeResult(projectId, await readProject(projectId));
+  async function reconcileSummary(
+    projectId: string,
+    indexedSummary: ProjectSummary | undefined,
+  ): Promise<ProjectSummary> {
+    if (indexedSummary?.fault === null) return indexedSummary;
+    return summarizeResult(projectId, await readProject(projectId), indexedSummary?.name);
   }
 
-  function replaceSummaries(summaries: ProjectSummary[]): void {
-    summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
+  async function loadIndex(): Promise<void> {
+    const initialWriteCount = indexWriteCount;
+    const keys = await storage.listKeys(PROJECT_KEY_PREFIX);
+    const storedIndex = mapSummariesById(
+      (await readDocument(storage, PROJECT_INDEX_KEY, indexSchema)) ?? [],
+    );
+    const summaries = await Promise.all(
+      keys
+        .map((key) => key.slice(PROJECT_KEY_PREFIX.length))
+        .map((projectId) => reconcileSummary(projectId, storedIndex.get(projectId))),
+    );
+    // A project that was saved or deleted during the reads makes `summaries` stale.
+    if (indexWriteCount !== initialWriteCount) return loadIndex();
+
+    summariesById = mapSummariesById(summaries);
+    const isIndexCurrent =
+      summaries.length === storedIndex.size &&
+      summaries.every((summary) => summary === storedIndex.get(summary.id));
+    if (isIndexCurrent) onIndexChange(sortSummaries(summaries));
+    else saveIndex();
   }
 
   return {
-    async loadIndex() {
-      const keys = await storage.listKeys(PROJECT_KEY_PREFIX);
-      replaceSummaries((await readDocument(storage, PROJECT_INDEX_KEY, indexSchema)) ?? []);
-      const summaries = await Promise.all(
-        keys.map((key) => reconcileSummary(key.slice(PROJECT_KEY_PREFIX.length))),
-      );
-      const isIndexCurrent =
-        summaries.length === summariesById.size &&
-        summaries.every((summary) => summary === summariesById.get(summary.id));
-      replaceSummaries(summaries);
-      if (isIndexCurrent) onIndexChange(sortSummaries(summaries));
-      else saveIndex();
-    },
+    loadIndex,
 
     async loadProject(projectId) {
       const result = await readProject(projectId);
-      const summary = await summarizeResult(projectId, result);
+      const summary = await summarizeResult(projectId, result, summariesById.get(projectId)?.name);
       const indexedSummary = summariesById.get(projectId);
       if (indexedSummary === undefined) {
         return { success: false, fault: 'damaged', detail: `no project has id ${projectId}` };

@@ -45,7 +45,10 @@ export function createPresetStore<Item extends Preset>(
       presets: [],
       damagedCount: 0,
       async load() {
+        const initialPresets = get().presets;
         const { presets, damagedCount } = await repository.loadPresets();
+        // A preset that was saved or deleted during the reads makes `presets` stale.
+        if (get().presets !== initialPresets) return get().load();
         set({ presets: sortByName(presets), damagedCount });
       },
       addPreset: (fields) => updatePreset({ ...fields, id: createId() } as Item),
