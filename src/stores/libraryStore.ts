@@ -8,6 +8,7 @@ import type { Project } from '@/src/project/projectSchema';
 import type { StandaloneServices } from '@/src/services/services';
 import { createProjectRepository } from '@/src/storage/projectRepository';
 import type { ProjectSummary } from '@/src/storage/projectSummary';
+import { createTaskQueue } from '@/src/storage/taskQueue';
 
 import { loadPresets, type CommonStores } from './commonStores';
 import type { ProjectStores } from './projectStores';
@@ -15,9 +16,10 @@ import { openStandaloneProject } from './standaloneProject';
 
 const NEW_PROJECT_NAME = 'New Project';
 
-const FAULT_EXPLANATIONS: Record<ProjectFault, string> = {
+const FAULT_EXPLANATIONS: Record<ProjectFault | 'deleted', string> = {
   damaged: 'Its saved data is damaged. Mutabeat has left it untouched.',
   newerVersion: 'It was saved by a newer version. Update Mutabeat to open it.',
+  deleted: 'It has been deleted.',
 };
 
 export interface LibraryState {
@@ -32,7 +34,10 @@ export interface LibraryState {
   duplicateProject: (projectId: string) => Promise<void>;
   renameProject: (projectId: string, name: string) => Promise<void>;
   deleteProject: (projectId: string) => void;
-  /** Resolves with whether the project is open. A failure has been shown to the user. */
+  /**
+   * Resolves with whether the project is open. A failure has been shown to the user. Closing the
+   * project or opening another one while it loads cancels the request.
+   */
   openProject: (projectId: string) => Promise<boolean>;
   /** Stops and saves the project, if it is the open one. */
   closeProject: (projectId: string) => void;
@@ -58,6 +63,8 @@ export function createLibraryStore(
     const repository = createProjectRepository(commonStores.storage, (summaries) =>
       set({ summaries }),
     );
+    const enqueueTask = createTaskQueue();
+    let requestedProjectId: string | null = null;
 
     function getFreeName(name: string, ownProjectId?: string): string {
       const otherSummaries = get().summaries.filter(({ id }) => id !== ownProjectId);
@@ -71,18 +78,58 @@ export function createLibraryStore(
       return findOpenProjectStores(get(), projectId)?.projectStore.getState();
     }
 
-    async function loadProject(projectId: string): Promise<Project | null> {
-      const result = await repository.loadProject(projectId);
-      if (result.success) return findOpenProjectState(projectId)?.project ?? result.project;
+    function isProjectOpen(projectId: string): boolean {
+      return findOpenProjectStores(get(), projectId) !== null;
+    }
+
+    function showFault(fault: keyof typeof FAULT_EXPLANATIONS): void {
       commonStores.toastStore.getState().showToast({
         tone: 'warning',
         message: 'This project can’t be opened',
-        detail: FAULT_EXPLANATIONS[result.fault],
+        detail: FAULT_EXPLANATIONS[fault],
       });
-      return null;
+    }
+
+    /**
+     * Calls `action` with the latest version of the project, or shows why there is none. Actions
+     * run one at a time, so that none works on a document that another is about to replace.
+     */
+    function runProjectAction(projectId: string, action: (project: Project) => void) {
+      return enqueueTask(async () => {
+        const openState = findOpenProjectState(projectId);
+        if (openState !== undefined) {
+          action(openState.project);
+          return;
+        }
+        const result = await repository.loadProject(projectId);
+        if (!get().summaries.some(({ id }) => id === projectId)) showFault('deleted');
+        else if (result.success) action(result.project);
+        else showFault(result.fault);
+      });
+    }
+
+    function saveDuplicate(project: Project): void {
+      const createdAt = new Date().toISOString();
+      const name = getFreeName(project.name);
+      repository.saveProject({ ...project, id: createId(), name, createdAt, updatedAt: createdAt });
+    }
+
+    function saveName(project: Project, requestedName: string): void {
+      const name = getFreeName(requestedName, project.id);
+      if (name === '' || name === project.name) return;
+      findOpenProjectState(project.id)?.editProject((draft) => (draft.name = name));
+      repository.saveProject({ ...project, name, updatedAt: new Date().toISOString() });
+    }
+
+    function openRequestedProject(project: Project): void {
+      if (project.id !== requestedProjectId || isProjectOpen(project.id)) return;
+      get().openProjectStores?.dispose();
+      const stores = openStandaloneProject(project, commonStores, services, repository.saveProject);
+      set({ openProjectStores: stores });
     }
 
     function closeProject(projectId: string): void {
+      if (projectId === requestedProjectId) requestedProjectId = null;
       const stores = findOpenProjectStores(get(), projectId);
       if (stores === null) return;
       stores.dispose();
@@ -115,27 +162,10 @@ export function createLibraryStore(
         return project.id;
       },
 
-      async duplicateProject(projectId) {
-        const project = await loadProject(projectId);
-        if (project === null) return;
-        const createdAt = new Date().toISOString();
-        const name = getFreeName(project.name);
-        repository.saveProject({
-          ...project,
-          id: createId(),
-          name,
-          createdAt,
-          updatedAt: createdAt,
-        });
-      },
+      duplicateProject: (projectId) => runProjectAction(projectId, saveDuplicate),
 
-      async renameProject(projectId, requestedName) {
-        const project = await loadProject(projectId);
-        if (project === null) return;
-        const name = getFreeName(requestedName, projectId);
-        findOpenProjectState(projectId)?.editProject((draft) => (draft.name = name));
-        repository.saveProject({ ...project, name, updatedAt: new Date().toISOString() });
-      },
+      renameProject: (projectId, name) =>
+        runProjectAction(projectId, (project) => saveName(project, name)),
 
       deleteProject(projectId) {
         closeProject(projectId);
@@ -143,18 +173,9 @@ export function createLibraryStore(
       },
 
       async openProject(projectId) {
-        if (findOpenProjectStores(get(), projectId) !== null) return true;
-        const project = await loadProject(projectId);
-        if (project === null) return false;
-        get().openProjectStores?.dispose();
-        const stores = openStandaloneProject(
-          project,
-          commonStores,
-          services,
-          repository.saveProject,
-        );
-        set({ openProjectStores: stores });
-        return true;
+        requestedProjectId = projectId;
+        await runProjectAction(projectId, openRequestedProject);
+        return isProjectOpen(projectId);
       },
     };
   });
