@@ -1,7 +1,6 @@
 import { findMappingPreset } from '@/src/mapping/bundledMappings';
 import { activateMapping } from '@/src/project/mappingEdits';
-import { mappingSchema } from '@/src/project/projectSchema';
-import type { Project } from '@/src/project/projectSchema';
+import { mappingSchema, type Project } from '@/src/project/projectSchema';
 
 import type { CommonStores } from './commonStores';
 import { createMutationStore, type MutationStore } from './mutationStore';
@@ -24,19 +23,24 @@ export interface ProjectStores {
 }
 
 export function createProjectStores(
-  project: Project,
+  initialProject: Project,
   { services, mappingStore }: CommonStores,
   resolveClock: ClockResolver,
 ): ProjectStores {
-  const projectStore = createProjectStore(project, services.random.createId);
+  const projectStore = createProjectStore(initialProject, services.random.createId);
 
   /** Updates the project's copy of its mapping when the preset differs from it. */
   function syncActiveMapping(): void {
-    const { activeMappingId, activeMapping } = projectStore.getState().project;
-    const preset = findMappingPreset(mappingStore.getState().presets, activeMappingId);
+    const { project, editProject, syncProject } = projectStore.getState();
+    const preset = findMappingPreset(mappingStore.getState().presets, project.activeMappingId);
     if (preset === undefined) return;
-    if (JSON.stringify(mappingSchema.parse(preset)) === JSON.stringify(activeMapping)) return;
-    projectStore.getState().editProject((draft) => activateMapping(draft, preset));
+    const mapping = mappingSchema.parse(preset);
+    if (project.activeMapping === null) {
+      // The document has no copy to differ from, so its tracks stay on their slots.
+      syncProject((draft) => (draft.activeMapping = mapping));
+    } else if (JSON.stringify(mapping) !== JSON.stringify(project.activeMapping)) {
+      editProject((draft) => activateMapping(draft, preset));
+    }
   }
 
   syncActiveMapping();
