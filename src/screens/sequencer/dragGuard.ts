@@ -5,6 +5,8 @@ const RELEASE_DELAY_MS = 80;
 interface DragGuard {
   startDrag: () => void;
   endDrag: () => void;
+  /** Allows presses at once, after a drag whose end was not reported. */
+  reset: () => void;
   isPressSuppressed: () => boolean;
 }
 
@@ -18,6 +20,9 @@ export function createDragGuard(): DragGuard {
     },
     endDrag() {
       releaseTimer = setTimeout(() => (isSuppressed = false), RELEASE_DELAY_MS);
+    },
+    reset() {
+      isSuppressed = false;
     },
     isPressSuppressed: () => isSuppressed,
   };

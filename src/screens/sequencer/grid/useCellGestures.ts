@@ -54,13 +54,20 @@ export function useCellGestures({ trackId, degree, cells, columnWidth }: CellGes
     .maxPointers(1)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onBegin(({ x }) => stroke.beginAt(getColumnIndex(x), cells))
+    .onBegin(({ x }) => {
+      dragGuard.reset();
+      stroke.beginAt(getColumnIndex(x), cells);
+    })
     .onStart(({ x }) => {
       dragGuard.startDrag();
       paintTo(x);
     })
     .onUpdate(({ x }) => paintTo(x))
-    .onEnd(dragGuard.endDrag);
+    .onEnd(dragGuard.endDrag)
+    .onFinalize(({ translationY }, hasPainted) => {
+      // A vertical drag fails this gesture, and ends as a press unless the list scrolls.
+      if (!hasPainted && Math.abs(translationY) >= DRAG_THRESHOLD) dragGuard.startDrag();
+    });
 
   const toggleCell = useCallback(
     (cell: CellValue) => {
