@@ -52,8 +52,16 @@ export function ShortHeader(props: ShortHeaderProps) {
     <Box paddingHorizontal="s">
       <Box style={styles.row}>
         {isStandalone && <CloseProjectButton />}
-        <Box flex={1}>{controls.hasSlotRow ? <SlotRow /> : <SlotPicker slot={slot} />}</Box>
-        {controls.hasSongChip && <SongIndicator appearance="chip" />}
+        <Box flex={1} style={styles.row}>
+          {controls.hasSlotRow ? (
+            <Box flex={1}>
+              <SlotRow />
+            </Box>
+          ) : (
+            <SlotPicker slot={slot} />
+          )}
+          {controls.hasSongChip && <SongIndicator appearance="chip" />}
+        </Box>
         <TempoControl size="small" />
         <FillButton width={48} />
         {controls.hasMutateButton && (

@@ -4,7 +4,7 @@ const SONG_CHIP_WIDTH = 56;
 /** The margins, the slot picker, the tempo, Fill and the menu. */
 const REQUIRED_WIDTH = 268;
 /** What eight slots need beyond the width of the slot picker. */
-const SLOT_ROW_EXTRA_WIDTH = 200;
+const SLOT_ROW_EXTRA_WIDTH = 190;
 
 interface HeaderControls {
   hasSongChip: boolean;
