@@ -23,7 +23,7 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
       transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(immer|'),
+        pattern.replace('(?!(', '(?!(immer|@gorhom|'),
       ),
     },
   ],
