@@ -23,7 +23,7 @@ function getFollowingEntryIndex(entries: readonly SongEntry[], position: SongPos
 }
 
 /** Enters the entry at `entryIndex`. Past the last entry, the song loops or falls silent. */
-export function enterSongEntry(
+function enterSongEntry(
   project: Project,
   previous: Segment,
   entryIndex: number,
