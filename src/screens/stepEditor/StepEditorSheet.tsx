@@ -1,9 +1,10 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Box } from '@/src/components/Box';
 import { useIsShortWindow, useRootSize } from '@/src/hooks/useRootSize';
-import { findTrackLocation } from '@/src/project/lookup';
+import { findTrackLocation, type TrackLocation } from '@/src/project/lookup';
 import { formatNote, formatScaleNote } from '@/src/project/noteNames';
 import type { Mapping } from '@/src/project/projectSchema';
 import { getStepDegree } from '@/src/project/scales';
@@ -18,13 +19,14 @@ import { ConditionField } from './ConditionField';
 import { LockButtons } from './LockButtons';
 import { Sheet } from './Sheet';
 import { StepNavigation } from './StepNavigation';
+import { StepPosition } from './StepPosition';
 import { TriggerFields } from './TriggerFields';
 import { useEditableStep } from './useEditableStep';
 
 const ONE_COLUMN_WIDTH = 480;
 const TWO_COLUMN_WIDTH = 780;
 /** The sheet's height without its scale degree row and CC lock rows. */
-const BASE_HEIGHT = 478;
+const BASE_HEIGHT = 510;
 
 interface StepEditorSheetProps {
   trackId: string;
@@ -33,7 +35,7 @@ interface StepEditorSheetProps {
 }
 
 interface TrackSheetProps extends Omit<StepEditorSheetProps, 'trackId'> {
-  track: Track;
+  location: TrackLocation;
 }
 
 /** Fits the step with the most rows, so that the sheet stands still from one step to the next. */
@@ -49,14 +51,16 @@ function formatStepNote(track: Track, step: Step, mapping: Mapping | null): stri
     : formatNote(getDrumNote(track, mapping));
 }
 
-function TrackSheet({ track, initialStepIndex, onClose }: TrackSheetProps) {
+function TrackSheet({ location, initialStepIndex, onClose }: TrackSheetProps) {
+  const { track } = location;
   const [selectedStepIndex, setSelectedStepIndex] = useState(initialStepIndex);
   const stepIndex = Math.min(selectedStepIndex, track.length - 1);
   const editableStep = useEditableStep(track, stepIndex);
   const mapping = useProjectStore((state) => state.project.activeMapping);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const isWideWindow = useRootSize().width > MAX_CONTENT_WIDTH;
-  const hasTwoColumns = useIsShortWindow() && isWideWindow;
+  const isShortWindow = useIsShortWindow();
+  const hasTwoColumns = isShortWindow && isWideWindow;
   const columnFlex = hasTwoColumns ? 1 : undefined;
 
   function scrollToNewLock() {
@@ -81,6 +85,7 @@ function TrackSheet({ track, initialStepIndex, onClose }: TrackSheetProps) {
       trailing={<PlayButton />}
       footer={<LockButtons track={track} {...editableStep} onLockAdded={scrollToNewLock} />}
     >
+      {!isShortWindow && <StepPosition location={location} stepIndex={stepIndex} />}
       <BottomSheetScrollView ref={scrollViewRef}>
         <Box flexDirection={hasTwoColumns ? 'row' : 'column'} columnGap="xl" paddingHorizontal="l">
           <Box flex={columnFlex}>
@@ -98,7 +103,9 @@ function TrackSheet({ track, initialStepIndex, onClose }: TrackSheetProps) {
 
 /** Opens on mount and covers its parent, so it belongs last in a screen's root view. */
 export function StepEditorSheet({ trackId, ...props }: StepEditorSheetProps) {
-  const track = useProjectStore((state) => findTrackLocation(state.project, trackId)?.track);
-  if (track === undefined) return null;
-  return <TrackSheet track={track} {...props} />;
+  const location = useProjectStore(
+    useShallow((state) => findTrackLocation(state.project, trackId)),
+  );
+  if (location === undefined) return null;
+  return <TrackSheet location={location} {...props} />;
 }
