@@ -8,7 +8,8 @@ import { getScalePitch } from '@/src/project/scales';
 import { deleteTrack } from '@/src/project/trackEdits';
 import { getDrumNote } from '@/src/project/trackNote';
 import type { Track } from '@/src/project/trackSchema';
-import { useServices } from '@/src/stores/appHooks';
+import { OutputBanner } from '@/src/screens/sequencer/header/OutputBanner';
+import { useIsStandalone, useServices } from '@/src/stores/appHooks';
 import { useProjectStore } from '@/src/stores/projectHooks';
 
 const ROOT_DEGREE = 1;
@@ -31,6 +32,7 @@ export function TrackActions({ track, pattern }: Pick<TrackLocation, 'track' | '
   const dialogs = useDialogs();
   const { openScreen, goBack } = useProjectNavigation();
   const editProject = useProjectStore((state) => state.editProject);
+  const isStandalone = useIsStandalone();
   const isOnlyTrack = pattern.tracks.length === 1;
 
   async function confirmDeletion() {
@@ -56,6 +58,7 @@ export function TrackActions({ track, pattern }: Pick<TrackLocation, 'track' | '
         />
         <TestNoteRow track={track} />
       </Section>
+      {isStandalone && <OutputBanner />}
       <Section>
         <Row
           title="Delete track"
