@@ -34,7 +34,7 @@ export function ReorderableList<Item>(props: DraggableFlatListProps<Item>) {
         <DraggableFlatList
           {...scrollProps}
           containerStyle={styles.fill}
- style={styles.scrollView}
+          style={styles.scrollView}
           activationDistance={DRAG_ACTIVATION_DISTANCE}
           dragHitSlop={handleColumn}
           animationConfig={DROP_SPRING}
