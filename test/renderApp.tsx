@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { runInRealTime } from '@/dev/fakes/runInRealTime';
@@ -24,19 +25,24 @@ export function setLayoutSize(element, size) {
 
 /**
  * Launches the standalone app, with its real routes, on fakes. Passing the `services` of an
- * earlier launch relaunches on the same storage.
+ * earlier launch relaunches on the same storage. `onRender` is called for every React commit.
  */
 export async function renderApp({
   path = '/',
   size = PORTRAIT,
   services = createFakeServices(),
+  onRender = () => undefined,
   ...initialState
 } = {}) {
   storeInitialState(services.storage, initialState);
   const events = recordEvents(services.core);
   renderRouter('app', {
     initialUrl: path,
-    wrapper: ({ children }) => <StandaloneShell services={services}>{children}</StandaloneShell>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onRender}>
+        <StandaloneShell services={services}>{children}</StandaloneShell>
+      </Profiler>
+    ),
   });
   runInRealTime(services.core);
   setLayoutSize(screen.getByTestId('app-root'), size);
