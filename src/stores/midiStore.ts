@@ -69,6 +69,9 @@ export function createMidiStore(services: StandaloneServices, storage: BufferedS
   }
 
   return createStore((set, get) => {
+    let pendingAccessRequest: Promise<'granted' | 'denied'> | null = null;
+    let requestedInputId: string | null = null;
+
     function applyRouting(): void {
       ports.selectOutputs(listActiveOutputs(get()).map(({ id }) => id));
       ports.selectInput(findActiveInput(get())?.id ?? null);
@@ -81,7 +84,10 @@ export function createMidiStore(services: StandaloneServices, storage: BufferedS
     }
 
     async function requestNetworkAccess(): Promise<boolean> {
-      const networkAccess = await localNetwork.requestAccess();
+      pendingAccessRequest ??= localNetwork
+        .requestAccess()
+        .finally(() => (pendingAccessRequest = null));
+      const networkAccess = await pendingAccessRequest;
       if (networkAccess !== get().networkAccess) changeSettings({ networkAccess });
       return networkAccess === 'granted';
     }
@@ -122,7 +128,10 @@ export function createMidiStore(services: StandaloneServices, storage: BufferedS
       },
 
       async selectInput(endpointId) {
-        if (await authorizeEndpoint(endpointId)) changeSettings({ selectedInputId: endpointId });
+        requestedInputId = endpointId;
+        if (!(await authorizeEndpoint(endpointId))) return;
+        // The user may have chosen another input while the access request was pending.
+        if (requestedInputId === endpointId) changeSettings({ selectedInputId: endpointId });
       },
     };
   });
