@@ -13,11 +13,12 @@ import {
   LINK_DISABLED_REASONS,
   LINK_LABELS,
 } from './clockText';
+import { useSelectClock } from './useSelectClock';
 
 export function ClockSection() {
   const { link } = useStandaloneServices();
   const clockKind = usePlaybackStore((state) => state.clockKind);
-  const setClockSource = usePlaybackStore((state) => state.setClockSource);
+  const selectClock = useSelectClock();
   const linkState = useMidiStore(getLinkState);
   const requestNetworkAccess = useMidiStore((state) => state.requestNetworkAccess);
   const linkDisabledReason = LINK_DISABLED_REASONS[linkState];
@@ -27,20 +28,8 @@ export function ClockSection() {
     { value: 'link', label: 'Link', disabledReason: linkDisabledReason },
   ];
 
-  async function selectLinkClock() {
-    if (!(await requestNetworkAccess())) return;
-    setClockSource('link');
-    // Only the user can enable Link, and only in LinkKit's own view.
-    if (link.getStatus() === 'disabled') link.showSettings();
-  }
-
   async function showLinkSettings() {
     if (await requestNetworkAccess()) link.showSettings();
-  }
-
-  function selectClock(kind: ClockKind) {
-    if (kind === 'link') void selectLinkClock();
-    else setClockSource(kind);
   }
 
   return (

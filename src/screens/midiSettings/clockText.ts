@@ -6,6 +6,7 @@ import type { MidiState } from '@/src/stores/midiStore';
 type LinkState = LinkStatus | 'denied';
 
 export const HOST_CLOCK_REASON = 'Host timing is used when the app runs as a plugin.';
+const LINK_UNAVAILABLE_REASON = 'This version of Mutabeat doesn’t include Ableton Link.';
 
 export const LINK_LABELS: Record<LinkState, string> = {
   unavailable: 'Unavailable',
@@ -16,7 +17,7 @@ export const LINK_LABELS: Record<LinkState, string> = {
 };
 
 export const LINK_DISABLED_REASONS: Partial<Record<LinkState, string>> = {
-  unavailable: 'This version of Mutabeat doesn’t include Ableton Link.',
+  unavailable: LINK_UNAVAILABLE_REASON,
   denied: NETWORK_DENIED_REASON,
 };
 
@@ -35,5 +36,6 @@ export function getLinkState({ linkStatus, networkAccess }: MidiState): LinkStat
 export function getClockHint(clockKind: ClockKind, linkState: LinkState): string | undefined {
   if (clockKind === 'link') return LINK_CLOCK_HINTS[linkState];
   if (linkState === 'connected') return 'Choose Link to play in time with the session.';
+  if (linkState === 'unavailable') return `${HOST_CLOCK_REASON} ${LINK_UNAVAILABLE_REASON}`;
   return HOST_CLOCK_REASON;
 }
