@@ -23,28 +23,38 @@ export function BindingOptions({
   const entrance = useEntranceStyle({ initialOffsetY: -8 });
   return (
     <Animated.View style={entrance}>
-      {binding.source === 'cc' && (
-        <SwitchRow
-          label="Latching button"
-          subtitle="For a button that sends 127 on one press and 0 on the next"
-          value={binding.latching}
-          onChange={(isLatching) => editProject((draft) => setLatching(draft, binding, isLatching))}
-        />
-      )}
-      <Box flexDirection="row" gap="s" padding="m" paddingTop="xs">
-        <Button
-          label="Reassign"
-          variant="tinted"
-          isFlexible
-          disabledReason={reassignDisabledReason}
-          onPress={onReassign}
-        />
-        <Button
-          label="Clear"
-          variant="destructive"
-          isFlexible
-          onPress={() => editProject((draft) => clearBinding(draft, binding))}
-        />
+      <Box
+        margin="m"
+        marginTop="none"
+        paddingVertical="xs"
+        borderRadius="card"
+        backgroundColor="groupedBackground"
+      >
+        {binding.source === 'cc' && (
+          <SwitchRow
+            label="Latching button"
+            subtitle="For a button that sends 127 on one press and 0 on the next"
+            value={binding.latching}
+            onChange={(isLatching) =>
+              editProject((draft) => setLatching(draft, binding, isLatching))
+            }
+          />
+        )}
+        <Box flexDirection="row" gap="s" paddingHorizontal="m" paddingVertical="s">
+          <Button
+            label="Reassign"
+            variant="tinted"
+            isFlexible
+            disabledReason={reassignDisabledReason}
+            onPress={onReassign}
+          />
+          <Button
+            label="Clear"
+            variant="destructive"
+            isFlexible
+            onPress={() => editProject((draft) => clearBinding(draft, binding))}
+          />
+        </Box>
       </Box>
     </Animated.View>
   );

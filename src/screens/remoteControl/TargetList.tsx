@@ -7,6 +7,7 @@ import { useProjectStore, useRemoteStore, useShownSlot } from '@/src/stores/proj
 
 import { TargetRow } from './TargetRow';
 import { describeTarget } from './targetText';
+import { useLearnFeedback } from './useLearnFeedback';
 
 const LEARN_HINT = 'Tap Learn, then press a pad or button on your controller to assign it.';
 
@@ -22,6 +23,7 @@ export function TargetList({ action, hasInput }: { action: RemoteAction; hasInpu
   const setLearningTarget = useRemoteStore((state) => state.setLearningTarget);
   const [expandedBindingId, setExpandedBindingId] = useState<string | null>(null);
 
+  useLearnFeedback();
   useEffect(() => () => setLearningTarget(null), [setLearningTarget]);
 
   return (

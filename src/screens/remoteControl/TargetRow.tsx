@@ -26,10 +26,12 @@ interface TargetRowProps {
 
 function TrackNumber({ trackIndex, isPresent }: { trackIndex: number; isPresent: boolean }) {
   return (
-    <Box flexDirection="row" alignItems="center" gap="xs" opacity={isPresent ? 1 : 0.4}>
-      <TrackDot trackIndex={trackIndex} />
+    <Box flexDirection="row" alignItems="center" gap="s">
+      <Box opacity={isPresent ? 1 : 0.35}>
+        <TrackDot trackIndex={trackIndex} />
+      </Box>
       <Box minWidth={20}>
-        <Text variant="subhead" color="secondaryText" textAlign="right" isTabular>
+        <Text variant="subhead" color="secondaryText" textAlign="center" isTabular>
           {trackIndex + 1}
         </Text>
       </Box>

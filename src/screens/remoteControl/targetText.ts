@@ -3,6 +3,7 @@ import { findPattern } from '@/src/project/lookup';
 import { formatNote } from '@/src/project/noteNames';
 import type { Project } from '@/src/project/projectSchema';
 import type { Track } from '@/src/project/trackSchema';
+import { formatCount } from '@/src/screens/shared/textFormat';
 
 export interface TargetDescription {
   title: string;
@@ -15,11 +16,13 @@ export interface TargetDescription {
 }
 
 function describeSlot(project: Project, slot: number): TargetDescription {
+  const pattern = findPattern(project, slot);
+  const content = pattern ? formatCount(pattern.tracks.length, 'track') : 'Empty';
   return {
     title: `Pattern ${slot}`,
     accessibleName: `pattern ${slot}`,
-    isPresent: findPattern(project, slot) !== undefined,
-    status: project.activeSlot === slot ? 'Selected' : undefined,
+    isPresent: pattern !== undefined,
+    status: project.activeSlot === slot ? `${content} · Selected` : content,
   };
 }
 
