@@ -5,8 +5,8 @@ import type { MessageDirection, MidiMonitor } from '@/src/services/midi';
 
 /** Outlives the monitor screen, so that cleared messages stay cleared when it opens again. */
 export interface MonitorState extends Record<MessageDirection, MonitorLog> {
-  /** Reads the core's new messages. A log without new messages keeps its identity. */
-  pollMessages: () => void;
+  /** Returns the number of new messages per log. A log without any keeps its identity. */
+  pollMessages: () => Record<MessageDirection, number>;
   /** Discards every message logged so far, including those that no poll has read. */
   clearMessages: (direction: MessageDirection) => void;
 }
@@ -15,16 +15,21 @@ export type MonitorStore = StoreApi<MonitorState>;
 
 export function createMonitorStore(midiMonitor: MidiMonitor): MonitorStore {
   return createStore((set, get) => {
-    function readLog(direction: MessageDirection): MonitorLog {
+    function pollLog(direction: MessageDirection): number {
       const log = get()[direction];
-      return addMessages(log, midiMonitor.readMessages(direction, log.lastSequenceNumber));
+      const newMessages = midiMonitor.readMessages(direction, log.lastSequenceNumber);
+      set({ [direction]: addMessages(log, newMessages) });
+      return newMessages.length;
     }
 
     return {
       sent: EMPTY_MONITOR_LOG,
       received: EMPTY_MONITOR_LOG,
-      pollMessages: () => set({ sent: readLog('sent'), received: readLog('received') }),
-      clearMessages: (direction) => set({ [direction]: { ...readLog(direction), messages: [] } }),
+      pollMessages: () => ({ sent: pollLog('sent'), received: pollLog('received') }),
+      clearMessages(direction) {
+        pollLog(direction);
+        set((state) => ({ [direction]: { ...state[direction], messages: [] } }));
+      },
     };
   });
 }

@@ -63,7 +63,7 @@ export function EmptyMonitor({ direction, isPaused, onResume }: EmptyMonitorProp
     <EmptyState
       icon="monitor"
       title={TITLES.sent}
-      message="Press Play to see each note and CC as it goes out."
+      message="Press Play, and every note and CC appears here as it goes out."
     />
   );
 }

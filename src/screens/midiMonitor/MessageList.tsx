@@ -12,7 +12,7 @@ import { MessageRow } from './MessageRow';
 const UNSCALED_ROW_HEIGHT = 52;
 
 /** In viewport heights. It is small because a dense pattern replaces every row at each poll. */
-const RENDER_WINDOW_SIZE = 2;
+const RENDER_WINDOW_SIZE = 4;
 
 export function MessageList({ direction }: { direction: MessageDirection }) {
   const messages = useMonitorStore((state) => state[direction].messages);
@@ -20,6 +20,7 @@ export function MessageList({ direction }: { direction: MessageDirection }) {
   const rootHeight = useRootSize().height;
   const fontScale = clampToRange(PixelRatio.getFontScale(), { min: 1, max: MAX_FONT_SCALE });
   const rowHeight = Math.round(UNSCALED_ROW_HEIGHT * fontScale);
+  const viewportRowCount = Math.ceil(rootHeight / rowHeight);
   return (
     <FlatList
       {...scrollProps}
@@ -27,7 +28,8 @@ export function MessageList({ direction }: { direction: MessageDirection }) {
       keyExtractor={({ sequenceNumber }) => String(sequenceNumber)}
       renderItem={({ item }) => <MessageRow message={item} height={rowHeight} />}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-      initialNumToRender={Math.ceil(rootHeight / rowHeight)}
+      initialNumToRender={viewportRowCount}
+      maxToRenderPerBatch={viewportRowCount}
       windowSize={RENDER_WINDOW_SIZE}
     />
   );

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Box } from '@/src/components/Box';
 import { GlassButton } from '@/src/components/GlassButton';
@@ -12,24 +12,12 @@ import { useMonitorStore } from '@/src/stores/appHooks';
 
 import { EmptyMonitor } from './EmptyMonitor';
 import { MessageList } from './MessageList';
-
-const POLL_INTERVAL_MS = 125;
+import { useMessagePolling } from './useMessagePolling';
 
 const DIRECTION_OPTIONS: Option<MessageDirection>[] = [
   { value: 'sent', label: 'Sent' },
   { value: 'received', label: 'Received' },
 ];
-
-function useMessagePolling(isEnabled: boolean): void {
-  const pollMessages = useMonitorStore((state) => state.pollMessages);
-  // A layout effect fills the log before the first frame, so the empty state does not flash.
-  useLayoutEffect(() => {
-    if (!isEnabled) return;
-    pollMessages();
-    const timer = setInterval(pollMessages, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isEnabled, pollMessages]);
-}
 
 function formatMessageCount(messageCount: number): string {
   const text = formatCount(messageCount, 'message');
@@ -42,7 +30,7 @@ export function MidiMonitorScreen() {
   const messageCount = useMonitorStore((state) => state[direction].messages.length);
   const clearMessages = useMonitorStore((state) => state.clearMessages);
   const paddingHorizontal = useContentMargin();
-  useMessagePolling(!isPaused);
+  useMessagePolling(direction, isPaused);
 
   return (
     <ProjectScreen
