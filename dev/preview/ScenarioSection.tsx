@@ -7,7 +7,7 @@ import { PANEL_COLORS, PanelSection } from './SidePanel';
 const LINK_STYLE: CSSProperties = {
   padding: '5px 9px',
   borderRadius: 8,
-  font: '12px system-ui, sans-serif',
+  font: '12px -apple-system, BlinkMacSystemFont, "Segoe UI", Arial, sans-serif',
   color: PANEL_COLORS.text,
   textDecoration: 'none',
 };
