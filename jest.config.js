@@ -20,6 +20,11 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/**/*.test.tsx'],
+      moduleNameMapper: {
+        ...sharedConfig.moduleNameMapper,
+        // Metro bundles the source. Worklets of the CommonJS build capture all of React Native.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
       transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
