@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Box } from '@/src/components/Box';
+import { Separator } from '@/src/components/list/Separator';
 import type { Option } from '@/src/components/option';
 import { PillGroup } from '@/src/components/PillGroup';
 import { useEntranceStyle } from '@/src/hooks/useEntranceStyle';
@@ -12,28 +13,17 @@ import { findTrackLocation } from '@/src/project/lookup';
 import { useProjectStore } from '@/src/stores/projectHooks';
 import { MAX_CONTENT_WIDTH, useAppTheme } from '@/src/theme/theme';
 
-import { MutateModulationButton, MutateTrackButton } from '../shared/MutateButtons';
-
-import { AutoOptionsButton, KeepVariationButton } from './auto/AutoButtons';
 import { AutoTab } from './auto/AutoTab';
-import { BaselineButtons } from './BaselineButtons';
 import type { LaneId } from './modulation/lanes';
 import { ModulationTab } from './modulation/ModulationTab';
+import { PanelButtons, type PanelTab } from './PanelButtons';
 import { PanelHeader } from './PanelHeader';
 import { TriggersTab } from './TriggersTab';
 
 /** Fits every tab at the default text size. With less room, everything above the buttons scrolls. */
 const PANEL_HEIGHT = 296;
 
-/** Below this width, "Mutate modulation" fits only without its icon. */
-const MIN_WIDTH_FOR_ICON = 375;
-
-/** Shared by all tabs, so that the primary button has one position. */
-const SECONDARY_BUTTONS_WIDTH = 142;
-
-type Tab = 'triggers' | 'modulation' | 'auto';
-
-const TAB_OPTIONS: Option<Tab>[] = [
+const TAB_OPTIONS: Option<PanelTab>[] = [
   { value: 'triggers', label: 'Triggers' },
   { value: 'modulation', label: 'Modulation' },
   { value: 'auto', label: 'Auto' },
@@ -54,17 +44,16 @@ export function MutationPanel(props: MutationPanelProps) {
   const location = useProjectStore(
     useShallow((state) => findTrackLocation(state.project, trackId)),
   );
-  const [tab, setTab] = useState<Tab>('triggers');
+  const [tab, setTab] = useState<PanelTab>('triggers');
   const [laneId, setLaneId] = useState<LaneId>('velocity');
-  const [size, handleLayout] = useLayoutSize();
+  const [{ height }, handleLayout] = useLayoutSize();
   const surfaceStyle = useSurfaceStyle(placement);
   if (location === undefined) return null;
 
-  const { pattern, track } = location;
   const isSide = placement === 'side';
-  const icon = size.width >= MIN_WIDTH_FOR_ICON ? 'mutate' : undefined;
+  const isScrolling = isSide && height > 0 && height < PANEL_HEIGHT;
   return (
-    <Animated.View testID="mutation-panel" style={surfaceStyle} onLayout={handleLayout}>
+    <Animated.View style={surfaceStyle} onLayout={handleLayout}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.column, styles.body]}>
         <PanelHeader
           location={location}
@@ -73,32 +62,24 @@ export function MutationPanel(props: MutationPanelProps) {
           onClose={isSide ? onClose : undefined}
         />
         <PillGroup label="Mutation" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-        {tab === 'triggers' && <TriggersTab track={track} />}
+        {tab === 'triggers' && <TriggersTab track={location.track} />}
         {tab === 'modulation' && (
           <ModulationTab
             location={location}
             laneId={laneId}
             onLaneChange={setLaneId}
-            isInScrollingPanel={isSide && size.height < PANEL_HEIGHT}
+            isInScrollingPanel={isScrolling}
           />
         )}
         {tab === 'auto' && <AutoTab location={location} />}
       </ScrollView>
+      {isScrolling && <Separator />}
       <Box
-        flexDirection="row"
-        gap="s"
-        paddingTop={isSide ? 'xs' : 'none'}
-        paddingBottom="s"
+        paddingTop={isScrolling ? 'xs' : 'none'}
+        paddingBottom={isScrolling ? 'xs' : 's'}
         style={styles.column}
       >
-        <Box minWidth={SECONDARY_BUTTONS_WIDTH} flexDirection="row" gap="s">
-          {tab === 'auto' ? <AutoOptionsButton track={track} /> : <BaselineButtons track={track} />}
-        </Box>
-        {tab === 'triggers' && <MutateTrackButton track={track} icon={icon} />}
-        {tab === 'modulation' && (
-          <MutateModulationButton track={track} meter={pattern} icon={icon} />
-        )}
-        {tab === 'auto' && <KeepVariationButton track={track} />}
+        <PanelButtons location={location} tab={tab} isNarrow={isSide} />
       </Box>
     </Animated.View>
   );

@@ -48,7 +48,7 @@ interface PanelHeaderProps {
   location: TrackLocation;
   isPinMode: boolean;
   onPinModeChange: (isPinMode: boolean) => void;
-  /** Adds a close button. */
+  /** Adds a close button, and shortens the pin button to leave room for the track's name. */
   onClose?: () => void;
 }
 
@@ -73,7 +73,8 @@ export function PanelHeader({ location, isPinMode, onPinModeChange, onClose }: P
         <Pill
           role="switch"
           aria-checked={isPinMode}
-          label="Pin steps"
+          aria-label="Pin steps"
+          label={onClose ? 'Pin' : 'Pin steps'}
           icon="pin"
           isSelected={isPinMode}
           onPress={() => onPinModeChange(!isPinMode)}

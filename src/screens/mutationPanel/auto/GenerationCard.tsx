@@ -1,28 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Box } from '@/src/components/Box';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
 import { countHits } from '@/src/mutation/stepSelection';
-import { RANGES } from '@/src/project/limits';
+import type { TrackLocation } from '@/src/project/lookup';
 import type { Step } from '@/src/project/trackSchema';
-import { TOUCH_TARGET, useAppTheme } from '@/src/theme/theme';
+import { MAX_SNAPSHOT_COUNT } from '@/src/stores/variationStore';
+import { TOUCH_TARGET } from '@/src/theme/theme';
 
 import { formatCount } from '../../shared/textFormat';
 
-const REST_HEIGHT = 2;
-const MIN_HIT_HEIGHT = 5;
-const MAX_HIT_HEIGHT = 15;
+import { GenerationThumbnail } from './GenerationThumbnail';
 
-function getStepHeight({ on, velocity }: Step): number {
-  if (!on) return REST_HEIGHT;
-  return MIN_HIT_HEIGHT + ((MAX_HIT_HEIGHT - MIN_HIT_HEIGHT) * velocity) / RANGES.velocity.max;
-}
+/** The space on each side of a card, which belongs to its touch target. */
+export const CARD_MARGIN = 3;
 
 interface GenerationCardProps {
   label: string;
+  location: TrackLocation;
   steps: readonly Step[];
-  trackColor: string;
   isHeld: boolean;
   /** Whether "Keep variation" would write this generation. */
   isKeepable: boolean;
@@ -30,13 +27,12 @@ interface GenerationCardProps {
 }
 
 export function GenerationCard(props: GenerationCardProps) {
-  const { label, steps, trackColor, isHeld, isKeepable, onPress } = props;
-  const { colors } = useAppTheme();
-  const restStyle = { backgroundColor: colors.secondaryText, opacity: 0.5 };
+  const { label, location, steps, isHeld, isKeepable, onPress } = props;
+  const hitCount = countHits(steps, location.track.length);
   return (
     <Touchable
       role="switch"
-      aria-label={`Hold variation, ${label}, ${formatCount(countHits(steps, steps.length), 'hit')}`}
+      aria-label={`Hold variation, ${label}, ${formatCount(hitCount, 'hit')}`}
       aria-checked={isHeld}
       onPress={onPress}
       style={styles.target}
@@ -47,18 +43,7 @@ export function GenerationCard(props: GenerationCardProps) {
         backgroundColor={isKeepable ? 'accentTint' : 'control'}
         style={styles.card}
       >
-        <View style={[styles.steps, { gap: steps.length > 16 ? 0.5 : 1 }]}>
-          {steps.map((step, stepIndex) => (
-            <View
-              key={stepIndex}
-              style={[
-                styles.step,
-                { height: getStepHeight(step) },
-                step.on ? { backgroundColor: trackColor } : restStyle,
-              ]}
-            />
-          ))}
-        </View>
+        <GenerationThumbnail location={location} steps={steps} />
         <Text
           variant={isKeepable ? 'captionStrong' : 'caption'}
           color={isKeepable ? 'accent' : 'secondaryText'}
@@ -72,25 +57,12 @@ export function GenerationCard(props: GenerationCardProps) {
   );
 }
 
-/** Reserves the position of a generation that has not played yet. */
-export function EmptyGenerationCard() {
-  return (
-    <View style={styles.target}>
-      <Box borderRadius="pill" borderColor="control" style={styles.card} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  target: { flex: 1, minHeight: TOUCH_TARGET },
-  card: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: 1,
-    marginBottom: 6,
-    paddingHorizontal: 5,
-    borderWidth: 1.5,
+  target: {
+    width: `${100 / MAX_SNAPSHOT_COUNT}%`,
+    minHeight: TOUCH_TARGET,
+    paddingTop: 4,
+    paddingHorizontal: CARD_MARGIN,
   },
-  steps: { height: MAX_HIT_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
-  step: { flex: 1, borderRadius: 1 },
+  card: { flexGrow: 1, gap: 2, padding: 5, paddingBottom: 2, borderWidth: 1.5 },
 });

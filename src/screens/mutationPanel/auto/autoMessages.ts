@@ -49,14 +49,6 @@ export function getIdleNotice(track: Track, meter: Meter, clockKind: ClockKind):
   };
 }
 
-/** Returns the hint above the listed generations. */
-export function describeVariation({ heldSnapshotId, isSounding }: Variation): string {
-  if (heldSnapshotId !== null) return 'Keep this variation, or tap it again to move on.';
-  return isSounding
-    ? 'Tap a variation to hold it.'
-    : 'Stopped. Keep the last variation, or tap an earlier one.';
-}
-
 /** Returns the label of the snapshot that lies `age` generations before the latest. */
 export function formatSnapshotAge(age: number, { heldSnapshotId, isSounding }: Variation): string {
   if (age > 0) return `${age} back`;

@@ -14,8 +14,8 @@ const MAX_ADJUSTMENT_COUNT = 25;
 /** Longer values, such as "always", do not fit a bar. */
 const MAX_CAPTION_LENGTH = 3;
 
-/** A lower bar has its caption above it instead of inside. */
-const MIN_PERCENT_FOR_INNER_CAPTION = 30;
+/** A lower bar has its caption at the top of the column, clear of a nearby baseline mark. */
+const MIN_PERCENT_FOR_INNER_CAPTION = 25;
 
 function BarCaption({ text, barPercent }: { text: string; barPercent: number }) {
   if (text.length > MAX_CAPTION_LENGTH) return null;
@@ -23,9 +23,9 @@ function BarCaption({ text, barPercent }: { text: string; barPercent: number }) 
   return (
     <Text
       variant="captionStrong"
-      color={isInside ? 'onTrack' : 'text'}
+      color={isInside ? 'onTrack' : 'secondaryText'}
       allowFontScaling={false}
-      style={[styles.caption, { bottom: isInside ? 1 : `${barPercent}%` }]}
+      style={[styles.caption, isInside ? { bottom: 1 } : { top: 3 }]}
     >
       {text}
     </Text>
