@@ -45,7 +45,13 @@ export function Button({
       {...props}
     >
       {icon && <Icon name={icon} size={19} color={foreground} />}
-      <Text variant="subheadStrong" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="subheadStrong"
+        color={foreground}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
