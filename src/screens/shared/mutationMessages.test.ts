@@ -62,8 +62,8 @@ describe('findModulationDisabledReason', () => {
     ['This track is locked.', { hits: 'x', randomLocked: true }],
     ['This track has no hits yet.', {}],
     ['No target is on.', { hits: 'x', mutation: { targets: { velocity } } }],
-    ['There is no room to move.', { hits: 'x', randomizer: { velMin: 90, velMax: 90 } }],
-    ['can change none of the hits', { hits: 'x', steps: { 0: PINNED } }],
+    ['No room.', { hits: 'x', randomizer: { velMin: 90, velMax: 90 } }],
+    ['No hit can change.', { hits: 'x', steps: { 0: PINNED } }],
   ])('says "%s"', (expectedReason, spec) => {
     expect(findModulationDisabledReason(buildTrack(spec), meter)).toContain(expectedReason);
   });

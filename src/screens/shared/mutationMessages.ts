@@ -22,7 +22,7 @@ export function findTriggerDisabledReason(track: Track): string | undefined {
   const { style } = track.mutation;
   const hitCount = countHits(track.steps, track.length);
   if (hitCount === 0) return 'This track has no hits yet. Choose Mix or Add.';
-  if (track.length === 1) return 'A one-step track keeps its only hit. Make the track longer.';
+  if (track.length === 1) return 'A one-step track keeps its only hit. Lengthen it.';
 
   const hasUnpinnedHit = listMutableIndices(track, (step) => step.on).length > 0;
   if (!hasUnpinnedHit) return 'Every hit is pinned. Unpin one, or choose Mix or Add.';
@@ -56,8 +56,8 @@ export function findModulationDisabledReason(track: Track, meter: Meter): string
   if (blockers.length === 0) return 'No target is on. Switch one on under Mutate › Modulation.';
   if (countHits(track.steps, track.length) === 0) return 'This track has no hits yet. Add some.';
   return blockers.includes('noRoom')
-    ? 'There is no room to move. Raise the depth or widen the range.'
-    : 'These targets can change none of the hits. Unpin a hit or switch on another target.';
+    ? 'No room. Raise the depth or widen the range.'
+    : 'No hit can change. Unpin one or try another target.';
 }
 
 /** Returns the `disabledReason` of "Randomize pattern". */
