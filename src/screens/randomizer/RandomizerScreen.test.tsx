@@ -58,7 +58,8 @@ it('says why it cannot randomize when every track is locked', async () => {
 });
 
 it('says so when randomizing changes nothing', async () => {
-  await renderRandomizer({ tracks: [{ randomLocked: true }, { randomizer: { density: 0 } }] });
+  const randomizer = { density: 0, velMin: 100, velMax: 100 };
+  await renderRandomizer({ tracks: [{ randomLocked: true }, { randomizer }] });
 
   await pressButton('Randomize pattern');
 
