@@ -47,5 +47,5 @@ export function RowPlayhead({ length, frame, hitFlags }: RowPlayheadProps) {
 }
 
 const styles = StyleSheet.create({
-  outline: { position: 'absolute', borderWidth: 1.5, pointerEvents: 'none' },
+  outline: { position: 'absolute', borderWidth: 2, pointerEvents: 'none' },
 });
