@@ -12,6 +12,8 @@ export PROJECT_ROOT="$PROJECT_DIR/.."
 export ENTRY_FILE="$PROJECT_ROOT/targets/audio-unit/index.tsx"
 export CLI_PATH="$PROJECT_ROOT/node_modules/expo/bin/cli"
 export BUNDLE_COMMAND=export:embed
+# Both targets write their intermediate bundle to one directory, and the app's is named "main".
+export BUNDLE_NAME=plugin
 # A host loads the extension without Metro, so Debug builds embed a release bundle too.
 export CONFIGURATION=Release
 
