@@ -24,7 +24,7 @@ const ALLOW_APPLICATION_APIS = `
 /** The part of the untyped `xcode` package that this plugin uses. */
 interface XcodeProject {
   hash: { project: { objects: Record<string, Record<string, unknown> | undefined> } };
-  pbxTargetByName: (quotedName: string) => object | null;
+  pbxTargetByName: (name: string) => object | null;
   addTarget: (name: string, type: string, directory: string, bundleId: string) => { uuid: string };
   addBuildPhase: (
     files: string[],
@@ -75,7 +75,8 @@ function addXcodeTarget(project: XcodeProject, config: ExpoConfig): void {
   const quotedName = `"${TARGET_NAME}"`;
   const appBundleId = config.ios?.bundleIdentifier;
   if (appBundleId === undefined) throw new Error('ios.bundleIdentifier is missing from app.json');
-  if (project.pbxTargetByName(quotedName) !== null) return;
+  // CocoaPods and Xcode remove the quotes when they save the project.
+  if (project.pbxTargetByName(quotedName) ?? project.pbxTargetByName(TARGET_NAME)) return;
 
   // Without these sections, `addTarget` silently omits the app's dependency on the extension.
   const { objects } = project.hash.project;
