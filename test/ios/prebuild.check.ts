@@ -89,6 +89,10 @@ it('adds a top-level Podfile target without the splash screen', () => {
   );
 });
 
+it('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+  expect(readFileSync('ios/Mutabeat/Info.plist', 'utf8')).toContain('UIApplicationSceneManifest');
+});
+
 it('has the multicast entitlement only with LinkKit', () => {
   const entitlements = readFileSync('ios/Mutabeat/Mutabeat.entitlements', 'utf8');
 
