@@ -2,7 +2,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/ios/', '<rootDir>/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/ios/', '<rootDir>/build/'],
 };
 
 module.exports = {
@@ -22,8 +22,8 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       moduleNameMapper: {
         ...sharedConfig.moduleNameMapper,
-        // Metro bundles the source. Worklets of the CommonJS build capture all of React Native.
-        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+        // Metro bundles the source of these two. The worklets of their CommonJS builds crash.
+        '^(@gorhom/bottom-sheet|react-native-draggable-flatlist)$': '$1/src',
       },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],

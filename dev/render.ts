@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { parseProject } from '@/src/project/parseProject';
 import { z } from 'zod';
+
+import { parseProject } from '@/src/project/parseProject';
 
 import { createFakeServices } from './fakes/fakeServices';
 import { LOOK_AHEAD_NS } from './fakes/simulatedCore';

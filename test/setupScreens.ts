@@ -9,11 +9,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Metro bundles this package's source. Its prebuilt entry has worklets that Reanimated 4 rejects.
-jest.mock('react-native-draggable-flatlist', () =>
-  jest.requireActual('react-native-draggable-flatlist/src'),
-);
-
 setUpTests();
 
 afterEach(() => {

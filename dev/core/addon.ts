@@ -9,7 +9,7 @@ import { unpackMessage } from '@/src/services/native/coreEncoding';
 import { createEmitter } from '../fakes/emitter';
 
 /** Mirrors `HostBlock` in C++. */
-export interface HostBlock {
+interface HostBlock {
   sampleTime: number;
   sampleRate: number;
   frameCount: number;

@@ -1,20 +1,10 @@
-import {
-  NETWORK_SESSION_ID,
-  VIRTUAL_PORT_ID,
-  type MidiEndpoint,
-  type MidiPorts,
-} from '@/src/services/midi';
+import { BUILT_IN_ENDPOINTS, type MidiEndpoint, type MidiPorts } from '@/src/services/midi';
 import type { Unsubscribe } from '@/src/services/subscription';
 
 import { createEmitter } from './emitter';
 
 export const DRUM_MACHINE: MidiEndpoint = { id: '1001', name: 'TR-8S', kind: 'hardware' };
 export const CONTROLLER: MidiEndpoint = { id: '2001', name: 'Launch Control', kind: 'hardware' };
-
-const BUILT_IN_ENDPOINTS: MidiEndpoint[] = [
-  { id: VIRTUAL_PORT_ID, name: 'Virtual port', kind: 'virtual' },
-  { id: NETWORK_SESSION_ID, name: 'Network session', kind: 'network' },
-];
 
 interface Devices {
   outputs: MidiEndpoint[];

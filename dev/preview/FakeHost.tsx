@@ -1,7 +1,8 @@
-import { getElement } from '@/src/project/getElement';
-import { clampToRange, RANGES } from '@/src/project/limits';
 import { useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { getElement } from '@/src/project/getElement';
+import { clampToRange, RANGES } from '@/src/project/limits';
 
 import type { SimulatedCore } from '../fakes/simulatedCore';
 

@@ -1,5 +1,6 @@
-import type { FileExchange } from '@/src/services/device';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileExchange } from '@/src/services/device';
 
 /** Downloads a file in place of the share sheet, and picks one with the browser's dialog. */
 export const BROWSER_FILES: FileExchange = {

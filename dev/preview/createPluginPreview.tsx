@@ -1,7 +1,8 @@
+import type { ReactElement } from 'react';
+
 import { createDeviceServices } from '@/src/services/native/deviceServices';
 import { PluginApp } from '@/src/shell/PluginApp';
 import { createPluginStores } from '@/src/stores/pluginStores';
-import type { ReactElement } from 'react';
 
 import { createFakePluginServices } from '../fakes/fakePluginServices';
 import { runInRealTime } from '../fakes/runInRealTime';

@@ -1,8 +1,9 @@
+import type { ReactElement } from 'react';
+
 import type { KeyValueStorage } from '@/src/services/device';
 import { createAppLifecycle } from '@/src/services/native/appLifecycle';
 import { createDeviceServices } from '@/src/services/native/deviceServices';
 import { App } from '@/src/shell/App';
-import type { ReactElement } from 'react';
 
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { runInRealTime } from '../fakes/runInRealTime';

@@ -17,10 +17,14 @@ export function ProjectStack({ projectId }: { projectId: string }) {
   const stores = useLibraryStore((state) => findOpenProjectStores(state, projectId));
 
   useEffect(() => {
+    let isMounted = true;
     void openProject(projectId).then((isOpen) => {
-      if (!isOpen) router.dismissTo('/');
+      if (!isOpen && isMounted) router.dismissTo('/');
     });
-    return () => closeProject(projectId);
+    return () => {
+      isMounted = false;
+      closeProject(projectId);
+    };
   }, [projectId, openProject, closeProject, router]);
 
   const navigation = useMemo<ProjectNavigation>(

@@ -7,7 +7,7 @@ export interface KeyValueStorage {
   getAllKeys: () => Promise<readonly string[]>;
 }
 
-export interface PickedFile {
+interface PickedFile {
   byteCount: number;
   readBytes: () => Promise<Uint8Array>;
 }

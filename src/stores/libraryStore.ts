@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { GENERAL_MIDI_KIT } from '@/src/mapping/bundledMappings';
-import { createProject } from '@/src/project/defaults';
 import { getUniqueName } from '@/src/project/names';
 import type { ProjectFault } from '@/src/project/parseProject';
 import type { Project } from '@/src/project/projectSchema';
@@ -11,10 +9,9 @@ import type { ProjectSummary } from '@/src/storage/projectSummary';
 import { createTaskQueue } from '@/src/storage/taskQueue';
 
 import { loadPresets, type CommonStores } from './commonStores';
+import { createNewProject } from './newProject';
 import type { ProjectStores } from './projectStores';
 import { openStandaloneProject } from './standaloneProject';
-
-const NEW_PROJECT_NAME = 'New Project';
 
 const FAULT_EXPLANATIONS: Record<ProjectFault | 'deleted', string> = {
   damaged: 'Its saved data is damaged. Mutabeat has left it untouched.',
@@ -57,7 +54,7 @@ export function createLibraryStore(
   services: StandaloneServices,
   commonStores: CommonStores,
 ): LibraryStore {
-  const { createId, createSeed } = services.random;
+  const { createId } = services.random;
 
   return createStore((set, get) => {
     const repository = createProjectRepository(commonStores.storage, (summaries) =>
@@ -151,13 +148,8 @@ export function createLibraryStore(
       },
 
       createProject() {
-        const project = createProject({
-          name: getFreeName(NEW_PROJECT_NAME),
-          mappingPreset: GENERAL_MIDI_KIT,
-          createdAt: new Date().toISOString(),
-          seed: createSeed(),
-          createId,
-        });
+        const takenNames = get().summaries.map(({ name }) => name);
+        const project = createNewProject(services.random, takenNames);
         repository.saveProject(project);
         return project.id;
       },

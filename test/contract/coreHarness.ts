@@ -18,7 +18,7 @@ export function buildNote(note, { startMs, durationMs = 100, stepStartMs = start
   return { stepStartTick, tick, durationTicks, status: 0x99, data1: note, data2: 100 };
 }
 
-export function buildRange(events, { endMs = 6000, stopMs = null } = {}) {
+function buildRange(events, { endMs = 6000, stopMs = null } = {}) {
   const stopTick = stopMs === null ? null : stopMs * TICKS_PER_MS;
   return { startTick: 0, endTick: endMs * TICKS_PER_MS, stopTick, events };
 }

@@ -22,7 +22,7 @@ interface StepCellProps {
 }
 
 /** Returns whether `step` has a lock that neither the fill height nor the splits show. */
-export function hasUndrawnLocks(step: Step): boolean {
+function hasUndrawnLocks(step: Step): boolean {
   return step.probability < 100 || step.condition !== 'always' || step.ccLocks.length > 0;
 }
 

@@ -7,7 +7,7 @@ import { findMappingPreset, isBundledMapping } from '@/src/mapping/bundledMappin
 import { getTestChannel } from '@/src/mapping/mappedChannels';
 import type { MappingPreset } from '@/src/mapping/mappingPreset';
 import { useProjectNavigation } from '@/src/navigation/navigation';
-import { OutputBanner } from '@/src/screens/sequencer/header/OutputBanner';
+import { OutputBanner } from '@/src/screens/shared/OutputBanner';
 import { ProjectScreen } from '@/src/screens/shared/ProjectScreen';
 import { useMappingActions } from '@/src/screens/shared/useMappingActions';
 import { useIsStandalone, useMappingStore } from '@/src/stores/appHooks';

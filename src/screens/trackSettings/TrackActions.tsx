@@ -8,7 +8,7 @@ import { getScalePitch } from '@/src/project/scales';
 import { deleteTrack } from '@/src/project/trackEdits';
 import { getDrumNote } from '@/src/project/trackNote';
 import type { Track } from '@/src/project/trackSchema';
-import { OutputBanner } from '@/src/screens/sequencer/header/OutputBanner';
+import { OutputBanner } from '@/src/screens/shared/OutputBanner';
 import { useIsStandalone, useServices } from '@/src/stores/appHooks';
 import { useProjectStore } from '@/src/stores/projectHooks';
 

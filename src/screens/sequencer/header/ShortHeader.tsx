@@ -4,6 +4,7 @@ import { Box } from '@/src/components/Box';
 import { GlassButton } from '@/src/components/GlassButton';
 import type { MenuItem } from '@/src/components/overlays/Menu';
 import { isSongActive } from '@/src/project/lookup';
+import { OutputBanner } from '@/src/screens/shared/OutputBanner';
 import { PlayButton } from '@/src/screens/shared/PlayButton';
 import { UndoButton } from '@/src/screens/shared/UndoButton';
 import { useIsStandalone } from '@/src/stores/appHooks';
@@ -19,7 +20,6 @@ import type { PanelState } from '../usePanelState';
 import { CloseProjectButton } from './CloseProjectButton';
 import { fitHeaderControls } from './headerControls';
 import { MoreMenu } from './MoreMenu';
-import { OutputBanner } from './OutputBanner';
 import { SongIndicator } from './SongIndicator';
 import { useSelectTrackItem } from './useSelectTrackItem';
 

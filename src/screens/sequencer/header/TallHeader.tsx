@@ -2,6 +2,7 @@ import { Box } from '@/src/components/Box';
 import { HeaderBar } from '@/src/components/HeaderBar';
 import { getPattern, isSongActive } from '@/src/project/lookup';
 import type { Pattern } from '@/src/project/projectSchema';
+import { OutputBanner } from '@/src/screens/shared/OutputBanner';
 import { formatCount } from '@/src/screens/shared/textFormat';
 import { UndoButton } from '@/src/screens/shared/UndoButton';
 import { useIsStandalone } from '@/src/stores/appHooks';
@@ -13,7 +14,6 @@ import { SlotRow } from '../slots/SlotRow';
 
 import { CloseProjectButton } from './CloseProjectButton';
 import { MoreMenu } from './MoreMenu';
-import { OutputBanner } from './OutputBanner';
 import { SongIndicator } from './SongIndicator';
 
 function formatPatternSummary({ tsNum, tsDen, clockDivider, stepCount }: Pattern): string {
