@@ -3,13 +3,12 @@ import { Section } from '@/src/components/list/Section';
 import { useDialogs } from '@/src/components/overlays/useDialogs';
 import { useProjectNavigation } from '@/src/navigation/navigation';
 import { createStep } from '@/src/project/defaults';
-import { copyPatternToSlot, findEmptySlot } from '@/src/project/patternEdits';
 import type { Pattern } from '@/src/project/projectSchema';
 import type { Step } from '@/src/project/trackSchema';
-import { LIMIT_MESSAGES } from '@/src/screens/shared/limitMessages';
+import { usePatternCopy } from '@/src/screens/shared/usePatternCopy';
 import { useSlotPicker } from '@/src/screens/shared/useSlotPicker';
 import { useToastStore } from '@/src/stores/appHooks';
-import { useProjectStore, useProjectStores } from '@/src/stores/projectHooks';
+import { useProjectStores } from '@/src/stores/projectHooks';
 
 function resetSteps(steps: Step[]): void {
   for (const step of steps) Object.assign(step, createStep());
@@ -45,18 +44,11 @@ function ClearPatternRow({ pattern }: { pattern: Pattern }) {
 export function PatternActions({ pattern }: { pattern: Pattern }) {
   const { openScreen } = useProjectNavigation();
   const pickSlot = useSlotPicker();
-  const showToast = useToastStore((state) => state.showToast);
-  const editProject = useProjectStore((state) => state.editProject);
-  const emptySlot = useProjectStore((state) => findEmptySlot(state.project) ?? null);
-
-  function copyToSlot(slot: number | null) {
-    if (slot === null) return;
-    editProject((draft, createId) => copyPatternToSlot(draft, pattern, slot, createId));
-    showToast({ tone: 'success', message: `Copied to slot ${slot}` });
-  }
+  const { copyToSlot, duplicatePattern, duplicateDisabledReason } = usePatternCopy(pattern.slot);
 
   async function copyToPickedSlot() {
-    copyToSlot(await pickSlot({ title: 'Copy to slot', excludedSlot: pattern.slot }));
+    const slot = await pickSlot({ title: 'Copy to slot', excludedSlot: pattern.slot });
+    if (slot !== null) copyToSlot(slot);
   }
 
   return (
@@ -77,8 +69,8 @@ export function PatternActions({ pattern }: { pattern: Pattern }) {
         title="Duplicate pattern"
         titleColor="accent"
         icon="add"
-        disabledReason={emptySlot === null ? LIMIT_MESSAGES.patterns : undefined}
-        onPress={() => copyToSlot(emptySlot)}
+        disabledReason={duplicateDisabledReason}
+        onPress={duplicatePattern}
       />
       <ClearPatternRow pattern={pattern} />
     </Section>

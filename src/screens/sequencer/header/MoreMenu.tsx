@@ -1,10 +1,7 @@
 import type { MenuItem } from '@/src/components/overlays/Menu';
 import { MenuButton } from '@/src/components/overlays/MenuButton';
-import { useControlEnvironment } from '@/src/hooks/useControlEnvironment';
 import { useProjectNavigation } from '@/src/navigation/navigation';
-import { getPattern } from '@/src/project/lookup';
-import { copyPatternToSlot, findEmptySlot } from '@/src/project/patternEdits';
-import { LIMIT_MESSAGES } from '@/src/screens/shared/limitMessages';
+import { usePatternCopy } from '@/src/screens/shared/usePatternCopy';
 import { useRenameProject } from '@/src/screens/shared/useRenameProject';
 import { useIsStandalone } from '@/src/stores/appHooks';
 import { useProjectStore, useProjectStores } from '@/src/stores/projectHooks';
@@ -15,30 +12,17 @@ interface MoreMenuProps {
   leadingItems?: MenuItem[];
 }
 
-function useDuplicateItem(slot: number): MenuItem {
-  const { showToast } = useControlEnvironment();
-  const { projectStore } = useProjectStores();
-  const emptySlot = useProjectStore(({ project }) => findEmptySlot(project));
-  return {
-    label: 'Duplicate pattern',
-    icon: 'duplicate',
-    disabledReason: emptySlot === undefined ? LIMIT_MESSAGES.patterns : undefined,
-    onSelect() {
-      const { project, editProject } = projectStore.getState();
-      const targetSlot = findEmptySlot(project);
-      if (targetSlot === undefined) return;
-      const source = getPattern(project, slot);
-      editProject((draft, createId) => copyPatternToSlot(draft, source, targetSlot, createId));
-      showToast({ tone: 'success', message: `Copied to slot ${targetSlot}` });
-    },
-  };
-}
-
 function CommonMenu({ slot, leadingItems = [] }: MoreMenuProps) {
   const { openScreen } = useProjectNavigation();
+  const { duplicatePattern, duplicateDisabledReason } = usePatternCopy(slot);
   const items: MenuItem[] = [
     ...leadingItems,
-    useDuplicateItem(slot),
+    {
+      label: 'Duplicate pattern',
+      icon: 'duplicate',
+      disabledReason: duplicateDisabledReason,
+      onSelect: duplicatePattern,
+    },
     {
       label: 'Preset library',
       icon: 'preset',
