@@ -1,20 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { dragByTouch, holdByTouch } from './touch';
+import { test } from './fixtures';
+import { dragByTouch, holdUntilVisible } from './touch';
+import { expectHits } from './userActions';
 
 function getCell(page, stepNumber, trackName = 'Clap') {
   return page.getByRole('button', { name: `${trackName}, step ${stepNumber},` });
-}
-
-/** Expects the Clap row, which starts as `....x.......x...`, to show `expectedHits`. */
-async function expectClapHits(page, expectedHits) {
-  const readHits = () =>
-    page
-      .getByRole('button', { name: 'Clap, step' })
-      .evaluateAll((cells) =>
-        cells.map((cell) => (cell.ariaLabel.endsWith('off') ? '.' : 'x')).join(''),
-      );
-  await expect.poll(readHits).toBe(expectedHits);
 }
 
 async function dragByMouse(source, ...waypoints) {
@@ -28,26 +19,29 @@ async function dragByMouse(source, ...waypoints) {
   await mouse.up();
 }
 
+// The Clap row starts as `....x.......x...`.
 test.beforeEach(({ page }) => page.goto('/project/demo?scenario=demo'));
 
 test('a horizontal drag paints', async ({ page }) => {
   await dragByTouch(getCell(page, 2), getCell(page, 15));
 
-  await expectClapHits(page, '.xxxxxxxxxxxxxx.');
+  await expectHits(page, 'Clap', '.xxxxxxxxxxxxxx.');
 });
 
 test('a vertical drag scrolls without toggling', async ({ page }) => {
   await dragByTouch(getCell(page, 2), getCell(page, 2, 'Kick'));
 
   await expect(getCell(page, 2, 'Kick')).not.toBeInViewport();
-  await expectClapHits(page, '....x.......x...');
+  await expectHits(page, 'Clap', '....x.......x...');
 });
 
 test('a long press opens the Step editor without toggling', async ({ page }) => {
-  await holdByTouch(getCell(page, 2));
+  const stepEditor = page.getByRole('dialog', { name: 'Step editor' });
 
-  await expect(page.getByRole('dialog', { name: 'Step editor' })).toBeVisible();
-  await expectClapHits(page, '....x.......x...');
+  await holdUntilVisible(getCell(page, 2), stepEditor);
+
+  await expect(stepEditor).toBeVisible();
+  await expectHits(page, 'Clap', '....x.......x...');
 });
 
 test('a drag changes the tempo', async ({ page }) => {
@@ -64,13 +58,13 @@ test.describe('with a mouse', () => {
   test('a stroke that returns to its first cell does not toggle it', async ({ page }) => {
     await dragByMouse(getCell(page, 1), getCell(page, 3), getCell(page, 1));
 
-    await expectClapHits(page, 'xxx.x.......x...');
+    await expectHits(page, 'Clap', 'xxx.x.......x...');
   });
 
   test('only the click after a vertical drag toggles', async ({ page }) => {
     await dragByMouse(getCell(page, 1), getCell(page, 1, 'Kick'));
     await getCell(page, 2).click();
 
-    await expectClapHits(page, '.x..x.......x...');
+    await expectHits(page, 'Clap', '.x..x.......x...');
   });
 });
