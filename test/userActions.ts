@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getProjectKey } from '@/src/storage/projectRepository';
-
+import { readStoredProject } from './library';
 import { advanceTime } from './renderApp';
 
 /** Taps the control with `role` and the accessible `name`. No simulated time passes. */
@@ -46,5 +45,5 @@ export async function performAccessibilityAction(element, actionName) {
 /** Waits for the autosave and returns the stored document. */
 export async function readSavedProject(services, projectId = 'project') {
   await advanceTime(1000);
-  return JSON.parse(services.storage.values.get(getProjectKey(projectId)));
+  return readStoredProject(services.storage, projectId);
 }
