@@ -27,11 +27,7 @@ export function EditableSlotRow(props: EditableSlotRowProps) {
   const noteLabel = formatNumberedNote(slot.note);
 
   async function renameSlot() {
-    const label = await dialogs.promptName({
-      title: 'Rename slot',
-      initialName: slot.label,
-      confirmLabel: 'Rename',
-    });
+    const label = await dialogs.promptRename('slot', slot.label);
     if (label !== null) onChange({ ...slot, label });
   }
 

@@ -23,11 +23,7 @@ export function usePatternPresetActions(preset: PatternPreset) {
   }
 
   async function renamePreset() {
-    const name = await dialogs.promptName({
-      title: 'Rename preset',
-      initialName: preset.name,
-      confirmLabel: 'Rename',
-    });
+    const name = await dialogs.promptRename('preset', preset.name);
     if (name !== null) updatePreset({ ...preset, name });
   }
 

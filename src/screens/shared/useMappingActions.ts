@@ -53,18 +53,14 @@ export function useMappingActions(preset: MappingPreset, onDelete?: () => void):
   }
 
   async function renamePreset() {
-    const name = await dialogs.promptName({
-      title: 'Rename preset',
-      initialName: preset.name,
-      confirmLabel: 'Rename',
-    });
+    const name = await dialogs.promptRename('preset', preset.name);
     if (name !== null) updatePreset({ ...preset, name });
   }
 
   async function confirmDeletion() {
     const isConfirmed = await dialogs.confirmAction({
       title: `Delete “${preset.name}”?`,
-      message: `The preset and its ${formatCount(preset.slots.length, 'slot')} will be deleted. Projects that use it keep playing their own copy.`,
+      message: `The preset and its ${formatCount(preset.slots.length, 'slot')} will be deleted for good. Projects that use it keep playing their own copy.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

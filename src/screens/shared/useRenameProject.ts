@@ -5,12 +5,8 @@ import { useLibraryStore } from '@/src/stores/appHooks';
 export function useRenameProject(): (projectId: string, currentName: string) => Promise<void> {
   const dialogs = useDialogs();
   const renameProject = useLibraryStore((state) => state.renameProject);
-  return async (projectId, initialName) => {
-    const name = await dialogs.promptName({
-      title: 'Rename project',
-      initialName,
-      confirmLabel: 'Rename',
-    });
-    if (name !== null && name !== initialName) await renameProject(projectId, name);
+  return async (projectId, currentName) => {
+    const name = await dialogs.promptRename('project', currentName);
+    if (name !== null) await renameProject(projectId, name);
   };
 }

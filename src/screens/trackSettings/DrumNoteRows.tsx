@@ -7,7 +7,7 @@ import type { Option } from '@/src/components/option';
 import { PillGroup } from '@/src/components/PillGroup';
 import { useProjectNavigation } from '@/src/navigation/navigation';
 import { enterFixedMode, enterMappingMode } from '@/src/project/noteModeEdits';
-import { formatNote } from '@/src/project/noteNames';
+import { formatNumberedNote } from '@/src/project/noteNames';
 import type { Mapping } from '@/src/project/projectSchema';
 import { setNoteSource } from '@/src/project/trackEdits';
 import { FALLBACK_NOTE, findMappingSlot } from '@/src/project/trackNote';
@@ -23,10 +23,6 @@ const NOTE_MODE_OPTIONS: Option<Track['noteMode']>[] = [
 interface DrumNoteRowsProps {
   track: Track;
   mapping: Mapping | null;
-}
-
-function formatNumberedNote(note: number): string {
-  return `${note} · ${formatNote(note)}`;
 }
 
 function FixedNoteRow({ track, mapping }: DrumNoteRowsProps) {

@@ -59,11 +59,7 @@ export function GeneralSection({ track, stepCount }: GeneralSectionProps) {
   const editTrack = useProjectStore((state) => state.editTrack);
 
   async function renameTrack() {
-    const name = await dialogs.promptName({
-      title: 'Rename track',
-      initialName: track.name,
-      confirmLabel: 'Rename',
-    });
+    const name = await dialogs.promptRename('track', track.name);
     if (name !== null) editTrack(track.id, (draft) => (draft.name = name));
   }
 
