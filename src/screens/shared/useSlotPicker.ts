@@ -1,11 +1,10 @@
-import type { Option } from '@/src/components/option';
 import { useDialogs } from '@/src/components/overlays/useDialogs';
-import { listRangeValues, RANGES } from '@/src/project/limits';
 import { findPattern } from '@/src/project/lookup';
-import type { Pattern, Project } from '@/src/project/projectSchema';
+import type { Pattern } from '@/src/project/projectSchema';
 import { useProjectStores } from '@/src/stores/projectHooks';
 
 import { formatCount } from './textFormat';
+import { useSlotDialog } from './useSlotDialog';
 
 interface SlotPickerOptions {
   title: string;
@@ -22,29 +21,26 @@ function listContents(pattern: Pattern): string[] {
   return [formatCount(pattern.tracks.length, 'track'), formatCount(countHits(pattern), 'hit')];
 }
 
-function createSlotOptions(project: Project, excludedSlot?: number): Option<number>[] {
-  return listRangeValues(RANGES.slot).map((slot) => {
-    const pattern = findPattern(project, slot);
-    return {
-      value: slot,
-      label: `Slot ${slot}`,
-      detail: pattern ? listContents(pattern).join(', ') : 'Empty',
-      disabledReason: slot === excludedSlot ? `The pattern is already in slot ${slot}.` : undefined,
-    };
-  });
-}
-
 /**
  * Returns a function that asks for a pattern slot to write to, and confirms an overwrite. It
  * resolves with `null` when the user cancels either question.
  */
 export function useSlotPicker(): (options: SlotPickerOptions) => Promise<number | null> {
   const dialogs = useDialogs();
+  const showSlotDialog = useSlotDialog();
   const { projectStore } = useProjectStores();
 
   return async ({ title, excludedSlot }) => {
-    const options = createSlotOptions(projectStore.getState().project, excludedSlot);
-    const slot = await dialogs.pickOption({ title, options, value: null });
+    const slot = await showSlotDialog({
+      title,
+      selectedSlot: null,
+      describeSlot: (value, pattern) => ({
+        label: `Slot ${value}`,
+        detail: pattern ? listContents(pattern).join(', ') : 'Empty',
+        disabledReason:
+          value === excludedSlot ? `The pattern is already in slot ${value}.` : undefined,
+      }),
+    });
     if (slot === null) return null;
 
     // Remote control can fill a slot while the picker is open, so the project is read again.
