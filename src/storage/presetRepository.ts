@@ -14,8 +14,8 @@ export interface Preset {
 }
 
 export interface PresetRepository<Item extends Preset> {
-  /** Loads every readable preset. A damaged one is counted and left as it is. */
-  loadPresets: () => Promise<{ presets: Item[]; damagedCount: number }>;
+  /** Loads every readable preset. A damaged one is reported by its id and left as it is. */
+  loadPresets: () => Promise<{ presets: Item[]; damagedIds: string[] }>;
   savePreset: (preset: Item) => void;
   deletePreset: (presetId: string) => void;
 }
@@ -30,18 +30,21 @@ function createPresetRepository<Item extends Preset>(
     .looseObject({ version: z.literal(PRESET_FORMAT_VERSION) })
     .transform((document) => presetSchema.parse(document));
 
-  async function readPreset(key: string): Promise<Item | null> {
-    const preset = await readDocument(storage, key, documentSchema);
+  async function readPreset(id: string): Promise<Item | null> {
+    const preset = await readDocument(storage, keyPrefix + id, documentSchema);
     // The key is the identity: saving or deleting must not affect a preset whose id this one repeats.
-    return preset && { ...preset, id: key.slice(keyPrefix.length) };
+    return preset && { ...preset, id };
   }
 
   return {
     async loadPresets() {
       const keys = await storage.listKeys(keyPrefix);
-      const documents = await Promise.all(keys.map(readPreset));
-      const presets = documents.filter((document) => document !== null);
-      return { presets, damagedCount: documents.length - presets.length };
+      const ids = keys.map((key) => key.slice(keyPrefix.length));
+      const documents = await Promise.all(ids.map(readPreset));
+      return {
+        presets: documents.filter((document) => document !== null),
+        damagedIds: ids.filter((_, index) => documents[index] === null),
+      };
     },
 
     savePreset(preset) {

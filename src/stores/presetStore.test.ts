@@ -122,4 +122,12 @@ describe.each([
 
     expect(storage.values.get('mapping-preset:bad')).toBe(json);
   });
+
+  it('is deleted on request, without the readable presets', async () => {
+    getMappings().deleteDamagedPresets();
+
+    getMappings = await loadMappings();
+
+    expect(getMappings()).toMatchObject({ presets: [{ id: 'kit' }], damagedCount: 0 });
+  });
 });

@@ -15,6 +15,8 @@ export interface PresetState<Item extends Preset> {
   /** Replaces the preset with the same id and returns it, likewise with a unique name. */
   updatePreset: (preset: Item) => Item;
   deletePreset: (presetId: string) => void;
+  /** Deletes the presets that the last `load` could not read. */
+  deleteDamagedPresets: () => void;
 }
 
 export type PresetStore<Item extends Preset> = StoreApi<PresetState<Item>>;
@@ -29,6 +31,8 @@ export function createPresetStore<Item extends Preset>(
   reservedNames: readonly string[] = [],
 ): PresetStore<Item> {
   return createStore((set, get) => {
+    let damagedIds: string[] = [];
+
     const listOtherPresets = (presetId: string) =>
       get().presets.filter(({ id }) => id !== presetId);
 
@@ -46,16 +50,21 @@ export function createPresetStore<Item extends Preset>(
       damagedCount: 0,
       async load() {
         const initialPresets = get().presets;
-        const { presets, damagedCount } = await repository.loadPresets();
-        // A preset that was saved or deleted during the reads makes `presets` stale.
+        const result = await repository.loadPresets();
+        // A preset that was saved or deleted during the reads makes `result` stale.
         if (get().presets !== initialPresets) return get().load();
-        set({ presets: sortByName(presets), damagedCount });
+        damagedIds = result.damagedIds;
+        set({ presets: sortByName(result.presets), damagedCount: damagedIds.length });
       },
       addPreset: (fields) => updatePreset({ ...fields, id: createId() } as Item),
       updatePreset,
       deletePreset(presetId) {
         repository.deletePreset(presetId);
         set({ presets: listOtherPresets(presetId) });
+      },
+      deleteDamagedPresets() {
+        for (const presetId of damagedIds) repository.deletePreset(presetId);
+        set({ damagedCount: 0 });
       },
     };
   });

@@ -10,9 +10,12 @@ import { ActiveMappingSection } from './ActiveMappingSection';
 export function MappingListHeader({ onCreate }: { onCreate: () => void }) {
   const hasUserPresets = useMappingStore((state) => state.presets.length > 0);
   const damagedCount = useMappingStore((state) => state.damagedCount);
+  const deleteDamagedPresets = useMappingStore((state) => state.deleteDamagedPresets);
   return (
     <Box gap="l" paddingBottom="l">
-      {damagedCount > 0 && <DamagedPresetsBanner damagedCount={damagedCount} />}
+      {damagedCount > 0 && (
+        <DamagedPresetsBanner damagedCount={damagedCount} onDelete={deleteDamagedPresets} />
+      )}
       <ActiveMappingSection />
       {!hasUserPresets && (
         <Section

@@ -124,3 +124,18 @@ it('reports a damaged preset', async () => {
 
   expect(screen.getByText(/^1 saved preset can’t be read/)).toBeOnTheScreen();
 });
+
+it.each([
+  ['Delete', 0],
+  ['Cancel', 1],
+])(
+  'answers the deletion of damaged presets with %s and shows %i notices',
+  async (answer, expectedCount) => {
+    await renderLibrary({}, { patternPresets: [SHUFFLE, { id: 'damaged' }] });
+
+    await pressButton('Delete');
+    await pressButton(answer);
+
+    expect(screen.queryAllByText(/can’t be read/)).toHaveLength(expectedCount);
+  },
+);

@@ -24,6 +24,7 @@ export function PresetLibraryScreen({ slot }: { slot: number }) {
   const pattern = useProjectStore((state) => findPattern(state.project, slot));
   const presets = usePatternPresetStore((state) => state.presets);
   const damagedCount = usePatternPresetStore((state) => state.damagedCount);
+  const deleteDamagedPresets = usePatternPresetStore((state) => state.deleteDamagedPresets);
   const isShortWindow = useIsShortWindow();
   const scrollProps = useScreenScrollProps();
   const { columnCount, cardWidth } = getCardLayout(useContentWidth());
@@ -50,7 +51,9 @@ export function PresetLibraryScreen({ slot }: { slot: number }) {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PresetCard preset={item} width={cardWidth} />}
         ListHeaderComponent={
-          damagedCount > 0 ? <DamagedPresetsBanner damagedCount={damagedCount} /> : null
+          damagedCount > 0 ? (
+            <DamagedPresetsBanner damagedCount={damagedCount} onDelete={deleteDamagedPresets} />
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState

@@ -1,12 +1,32 @@
 import { Banner } from '@/src/components/Banner';
+import { useDialogs } from '@/src/components/overlays/useDialogs';
 
 import { formatCount } from './textFormat';
 
-export function DamagedPresetsBanner({ damagedCount }: { damagedCount: number }) {
+interface DamagedPresetsBannerProps {
+  damagedCount: number;
+  onDelete: () => void;
+}
+
+export function DamagedPresetsBanner({ damagedCount, onDelete }: DamagedPresetsBannerProps) {
+  const dialogs = useDialogs();
+
+  async function confirmDeletion() {
+    const isConfirmed = await dialogs.confirmAction({
+      title: `Delete ${formatCount(damagedCount, 'unreadable preset')}?`,
+      message:
+        'This can’t be undone, so try reopening or updating Mutabeat first. Your other presets stay.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) onDelete();
+  }
+
   return (
     <Banner
       tone="warning"
-      message={`${formatCount(damagedCount, 'saved preset')} can’t be read. Nothing has been deleted. Try updating Mutabeat.`}
+      message={`${formatCount(damagedCount, 'saved preset')} can’t be read. Try updating Mutabeat.`}
+      action={{ label: 'Delete', onPress: () => void confirmDeletion() }}
     />
   );
 }
