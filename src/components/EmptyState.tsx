@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useIsShortWindow } from '@/src/hooks/useRootSize';
+
 import { Box } from './Box';
 import { Icon } from './Icon';
 import type { IconName } from './iconTable';
@@ -14,11 +16,13 @@ interface EmptyStateProps {
   action?: ReactNode;
 }
 
+/** A short window omits the icon, so that the action stays in view. */
 export function EmptyState({ title, message, icon, illustration, action }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <Box flexGrow={1} alignItems="center" justifyContent="center" gap="l" padding="l">
       {illustration}
-      {icon && (
+      {icon && !isShortWindow && (
         <Box padding="l" borderRadius="round" backgroundColor="accentTint">
           <Icon name={icon} size={32} color="accent" />
         </Box>

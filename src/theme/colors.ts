@@ -15,7 +15,7 @@ export const LIGHT_COLORS = {
   onAccent: '#FFFFFF',
   destructive: '#FF3B30',
   warning: '#C93400',
-  warningTint: 'rgba(255, 159, 10, 0.16)',
+  warningTint: '#FFEFD6',
   switchOn: '#34C759',
   thumb: '#FFFFFF',
   /** Empty cells alternate between these two by beat. */
@@ -45,6 +45,7 @@ export const DARK_COLORS: Record<ColorName, string> = {
   accentTint: 'rgba(10, 132, 255, 0.2)',
   destructive: '#FF453A',
   warning: '#FF9F0A',
+  warningTint: 'rgba(255, 159, 10, 0.16)',
   switchOn: '#30D158',
   evenBeatCell: '#2C2C2E',
   oddBeatCell: '#1C1C1E',

@@ -52,7 +52,7 @@ export function Row(props: RowProps) {
         {subtitle !== undefined && <Text variant="footnote">{subtitle}</Text>}
       </Box>
       {value !== undefined && (
-        <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+        <Text color="secondaryText" textAlign="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       )}

@@ -47,9 +47,11 @@ export function PresetCard({ preset, width }: { preset: PatternPreset; width: nu
           width={thumbnailWidth}
           height={(thumbnailWidth * PREVIEW_ROW_COUNT) / PREVIEW_COLUMN_COUNT}
         />
-        <Box gap="xxs" style={styles.caption}>
+        <Box gap="xxs">
           <Text variant="subheadStrong">{name}</Text>
-          <Text variant="footnote">{description}</Text>
+          <Text variant="footnote" style={styles.description}>
+            {description}
+          </Text>
         </Box>
       </Touchable>
       <Box style={styles.menu}>
@@ -61,6 +63,6 @@ export function PresetCard({ preset, width }: { preset: PatternPreset; width: nu
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 10, padding: CARD_PADDING },
-  caption: { flexGrow: 1, justifyContent: 'space-between', paddingRight: 20 },
-  menu: { position: 'absolute', right: -2, bottom: 8 },
+  description: { paddingRight: 18 },
+  menu: { position: 'absolute', right: -2, bottom: -2 },
 });

@@ -57,7 +57,7 @@ export function PresetLibraryScreen({ slot }: { slot: number }) {
         }
         ListEmptyComponent={
           <EmptyState
-            icon={isShortWindow ? undefined : 'preset'}
+            icon="preset"
             title="No presets yet"
             message="Save a pattern here, then load it into any slot of any project."
           />

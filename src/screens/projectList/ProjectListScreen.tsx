@@ -3,7 +3,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Box } from '@/src/components/Box';
 import { GlassButton } from '@/src/components/GlassButton';
-import { Icon } from '@/src/components/Icon';
 import { Separator } from '@/src/components/list/Separator';
 import { Screen, useContentMargin, useScreenScrollProps } from '@/src/components/Screen';
 import { Text } from '@/src/components/Text';
@@ -14,6 +13,7 @@ import { useLibraryStore } from '@/src/stores/appHooks';
 
 import { BrandMark } from './BrandMark';
 import { EmptyProjectList } from './EmptyProjectList';
+import { NEW_PROJECT_BUTTON_CLEARANCE, NewProjectButton } from './NewProjectButton';
 import { ProjectRow } from './ProjectRow';
 
 export function ProjectListScreen({
@@ -31,6 +31,7 @@ export function ProjectListScreen({
   /** `null` while the search field is hidden. */
   const [query, setQuery] = useState<string | null>(null);
   const hasProjects = summaries.length > 0;
+  const hasFloatingButton = hasProjects && !isShortWindow;
 
   async function showProject(projectId: string) {
     if (await openProject(projectId)) onProjectOpen(projectId);
@@ -61,11 +62,6 @@ export function ProjectListScreen({
       )}
     </>
   );
-  const largeNewButton = (
-    <GlassButton label="New project" isActive onPress={showNewProject} style={styles.largeButton}>
-      <Icon name="add" size={32} color="onAccent" />
-    </GlassButton>
-  );
 
   return (
     // While a project slides in, a second tap must not open or create another one.
@@ -76,7 +72,6 @@ export function ProjectListScreen({
         background="background"
         leading={brand}
         trailing={hasProjects && headerButtons}
-        footer={hasProjects && !isShortWindow && largeNewButton}
       >
         {hasProjects && query !== null && (
           <Box paddingBottom="xs" style={{ paddingHorizontal }}>
@@ -92,10 +87,14 @@ export function ProjectListScreen({
             <ProjectRow summary={item} onOpen={() => void showProject(item.id)} />
           )}
           ItemSeparatorComponent={Separator}
+          ListFooterComponent={
+            hasFloatingButton ? <Box height={NEW_PROJECT_BUTTON_CLEARANCE} /> : null
+          }
           ListEmptyComponent={
             <EmptyProjectList query={hasProjects ? query : null} onCreate={showNewProject} />
           }
         />
+        {hasFloatingButton && <NewProjectButton onPress={showNewProject} />}
       </Screen>
     </Box>
   );
@@ -103,5 +102,4 @@ export function ProjectListScreen({
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
-  largeButton: { width: 70, height: 70, borderRadius: 35, alignSelf: 'center', marginBottom: 12 },
 });

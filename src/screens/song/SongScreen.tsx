@@ -1,7 +1,6 @@
 import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
 import { ScreenScrollView } from '@/src/components/Screen';
-import { useIsShortWindow } from '@/src/hooks/useRootSize';
 import { addSongEntry } from '@/src/project/songEdits';
 import { ProjectScreen } from '@/src/screens/shared/ProjectScreen';
 import { useProjectStore } from '@/src/stores/projectHooks';
@@ -10,11 +9,10 @@ import { SongChain } from './SongChain';
 import { usePatternPicker } from './usePatternPicker';
 
 function EmptySong({ onAdd }: { onAdd: () => void }) {
-  const isShortWindow = useIsShortWindow();
   return (
     <ScreenScrollView>
       <EmptyState
-        icon={isShortWindow ? undefined : 'song'}
+        icon="song"
         title="No song yet"
         message="Chain your patterns in any order, and choose how often each one repeats."
         action={<Button label="Add pattern" icon="add" onPress={onAdd} />}
