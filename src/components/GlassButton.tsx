@@ -22,13 +22,19 @@ interface GlassButtonProps extends TouchableProps {
 export function GlassButton(props: GlassButtonProps) {
   const { label, icon, iconColor = 'accent', isActive = false, style, children, ...rest } = props;
   const { colors, shadows } = useAppTheme();
-  const hasGlass = !isActive && isLiquidGlassAvailable();
+  // UIKit draws glass wrongly below a translucent view, so a button with glass is never dimmed.
+  const hasGlass = !isActive && props.disabledReason === undefined && isLiquidGlassAvailable();
   const surface = isActive
     ? { backgroundColor: colors.accent }
     : { backgroundColor: colors.card, boxShadow: shadows.control };
   return (
-    <Touchable aria-label={label} style={[styles.button, !hasGlass && surface, style]} {...rest}>
-      {hasGlass && <GlassView style={styles.glass} />}
+    <Touchable
+      aria-label={label}
+      hasOwnPressedState={hasGlass}
+      style={[styles.button, !hasGlass && surface, style]}
+      {...rest}
+    >
+      {hasGlass && <GlassView isInteractive style={styles.glass} />}
       {icon && (
         <Icon
           name={icon}

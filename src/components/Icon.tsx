@@ -1,5 +1,5 @@
 import { SymbolView } from 'expo-symbols';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/src/theme/colors';
 import { useAppTheme } from '@/src/theme/theme';
@@ -14,12 +14,14 @@ interface IconProps {
   tintColor?: string;
 }
 
-/** A decorative symbol; the control around it carries the accessibility label. */
+/** A decorative symbol; the control around it carries the accessibility label and takes touches. */
 export function Icon({ name, size = 22, color = 'text', tintColor }: IconProps) {
   const { colors } = useAppTheme();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.inert}>
       <SymbolView name={ICONS[name]} size={size} tintColor={tintColor ?? colors[color]} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

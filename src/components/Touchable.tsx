@@ -16,12 +16,20 @@ export interface TouchableProps extends Omit<
   onPress?: () => void;
   /** Dims the control and marks it disabled. A tap then shows this text instead of acting. */
   disabledReason?: string;
+  /** Set it where the content draws the pressed state itself. */
+  hasOwnPressedState?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of every tappable control: a pressed state, and a disabled state with its reason. */
-export function Touchable({ onPress, disabledReason, style, ...props }: TouchableProps) {
+export function Touchable({
+  onPress,
+  disabledReason,
+  hasOwnPressedState,
+  style,
+  ...props
+}: TouchableProps) {
   const { haptics, showToast } = useControlEnvironment();
   const isDisabled = disabledReason !== undefined;
 
@@ -40,7 +48,11 @@ export function Touchable({ onPress, disabledReason, style, ...props }: Touchabl
       accessibilityHint={disabledReason}
       aria-disabled={isDisabled}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && !hasOwnPressedState && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
       {...props}
     />
   );

@@ -40,14 +40,19 @@ export function Dialog({
     gap,
     paddingVertical: gap,
     marginTop: insets.top + spacing.s,
-    marginBottom: gap,
+    marginBottom: insets.bottom + gap,
     borderRadius: borderRadii.menu,
     backgroundColor: colors.elevated,
     boxShadow: shadows.overlay,
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    // The keyboard covers the bottom inset, which the card's margin already includes.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimEntrance]}
       >

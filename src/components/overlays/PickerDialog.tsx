@@ -41,6 +41,7 @@ function OptionFace({ option, isSelected, isListRow }: OptionFaceProps) {
         variant={isSelected ? 'subheadStrong' : 'subhead'}
         color={isSelected ? 'onAccent' : 'text'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.label}
       >
         {option.label}
@@ -50,6 +51,7 @@ function OptionFace({ option, isSelected, isListRow }: OptionFaceProps) {
           variant={isListRow ? 'footnote' : 'caption'}
           color={isSelected ? 'onAccent' : 'secondaryText'}
           numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {option.detail}
         </Text>
