@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 
 import { Box } from './Box';
-import { Text } from './Text';
+import { MAX_TITLE_FONT_SCALE, Text } from './Text';
 
 export interface HeaderBarProps {
   title?: string;
@@ -37,12 +37,23 @@ export function HeaderBar({ title, subtitle, leading, trailing }: HeaderBarProps
       <HeaderSide alignment="flex-start">{leading}</HeaderSide>
       <Box flexShrink={1}>
         {title !== undefined && (
-          <Text variant="headline" role="heading" textAlign="center" numberOfLines={1}>
+          <Text
+            variant="headline"
+            role="heading"
+            textAlign="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="footnote" textAlign="center" numberOfLines={1}>
+          <Text
+            variant="footnote"
+            textAlign="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

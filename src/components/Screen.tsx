@@ -7,7 +7,7 @@ import { MAX_CONTENT_WIDTH, useAppTheme } from '@/src/theme/theme';
 
 import { Box } from './Box';
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
-import { Text } from './Text';
+import { MAX_TITLE_FONT_SCALE, Text } from './Text';
 
 export interface ScreenProps extends HeaderBarProps {
   /** Shows the title in large type below the header, unless the window is short. */
@@ -74,7 +74,13 @@ export function Screen(props: ScreenProps) {
     >
       <HeaderBar {...header} title={isTitleLarge ? undefined : header.title} />
       {isTitleLarge && (
-        <Text variant="largeTitle" role="heading" paddingBottom="s" style={{ paddingHorizontal }}>
+        <Text
+          variant="largeTitle"
+          role="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          paddingBottom="s"
+          style={{ paddingHorizontal }}
+        >
           {header.title}
         </Text>
       )}

@@ -6,6 +6,8 @@ import { useControlEnvironment } from '@/src/hooks/useControlEnvironment';
 import type { Theme } from '@/src/theme/theme';
 
 export const MAX_FONT_SCALE = 1.6;
+/** Screen titles do not scroll away, so they grow less, as in a system navigation bar. */
+export const MAX_TITLE_FONT_SCALE = 1.2;
 
 const ThemedText = createText<Theme>();
 

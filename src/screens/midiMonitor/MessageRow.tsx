@@ -28,7 +28,7 @@ export const MessageRow = memo(function MessageRow({ message, height }: MessageR
         <Text variant="subhead" color={isNoteOff ? 'secondaryText' : 'text'} numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="footnote" numberOfLines={1}>
+        <Text variant="footnote" numberOfLines={1} adjustsFontSizeToFit>
           {summary}
         </Text>
       </View>

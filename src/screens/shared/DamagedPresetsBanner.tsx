@@ -14,8 +14,7 @@ export function DamagedPresetsBanner({ damagedCount, onDelete }: DamagedPresetsB
   async function confirmDeletion() {
     const isConfirmed = await dialogs.confirmAction({
       title: `Delete ${formatCount(damagedCount, 'unreadable preset')}?`,
-      message:
-        'This can’t be undone, so try reopening or updating Mutabeat first. Your other presets stay.',
+      message: 'This can’t be undone, so try reopening or updating Mutabeat first.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
