@@ -74,6 +74,20 @@ it('marks the preset that was set active', async () => {
   expect(screen.getByRole('button', { name: /^Studio Rack.*Active$/ })).toBeOnTheScreen();
 });
 
+it.each([
+  [10, 1],
+  [5, 0],
+])(
+  'activates a channel 5 preset for tracks on channel %i with %i channel hints',
+  async (channel, expectedCount) => {
+    await renderList({ tracks: [{ channel }] });
+
+    await selectMenuItem('Actions for Studio Rack', 'Set active');
+
+    expect(screen.queryAllByText(/^Its default channel is 5/)).toHaveLength(expectedCount);
+  },
+);
+
 it('plays the note of a preset that is set active during playback', async () => {
   const { events } = await renderList();
   await pressButton('Play');

@@ -7,7 +7,10 @@ import type { MappingPreset } from '@/src/mapping/mappingPreset';
 import { useProjectNavigation } from '@/src/navigation/navigation';
 import { formatCount } from '@/src/screens/shared/textFormat';
 import { useMappingActions } from '@/src/screens/shared/useMappingActions';
-import { useProjectStore } from '@/src/stores/projectHooks';
+import { useToastStore } from '@/src/stores/appHooks';
+import { useProjectStore, useProjectStores } from '@/src/stores/projectHooks';
+
+import { describeSetup } from './describeSetup';
 
 interface MappingRowProps {
   preset: MappingPreset;
@@ -25,6 +28,8 @@ function describePreset({ slots, defaultChannel }: MappingPreset, isActive: bool
 /** The list is virtualized, so each row draws its own part of the section's card. */
 export function MappingRow({ preset, isFirst, isLast }: MappingRowProps) {
   const { openScreen } = useProjectNavigation();
+  const { projectStore } = useProjectStores();
+  const showToast = useToastStore((state) => state.showToast);
   const isActive = useProjectStore((state) => state.project.activeMappingId === preset.id);
   const { activatePreset, menuItems } = useMappingActions(preset);
   const topRadius = isFirst ? 'card' : undefined;
@@ -33,7 +38,15 @@ export function MappingRow({ preset, isFirst, isLast }: MappingRowProps) {
     label: 'Set active',
     icon: 'check',
     disabledReason: isActive ? 'This preset is already active.' : undefined,
-    onSelect: activatePreset,
+    onSelect() {
+      activatePreset();
+      const detail = describeSetup(preset, projectStore.getState().project);
+      showToast({
+        tone: detail ? 'info' : 'success',
+        message: `“${preset.name}” is active`,
+        detail,
+      });
+    },
   };
 
   return (
