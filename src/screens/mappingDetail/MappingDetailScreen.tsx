@@ -40,7 +40,7 @@ function MappingDetail({ preset }: { preset: MappingPreset }) {
         </Section>
         {preset.setupHint !== null && <Banner tone="info" message={preset.setupHint} />}
         {isActive && <MappedTracksSection preset={preset} />}
-        {isStandalone && <OutputBanner />}
+        {isStandalone && <OutputBanner hasMargin={false} />}
         {isBundledMapping(preset.id) ? (
           <BundledSlotSection
             preset={preset}

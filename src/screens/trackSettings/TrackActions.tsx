@@ -58,7 +58,7 @@ export function TrackActions({ track, pattern }: Pick<TrackLocation, 'track' | '
         />
         <TestNoteRow track={track} />
       </Section>
-      {isStandalone && <OutputBanner />}
+      {isStandalone && <OutputBanner hasMargin={false} />}
       <Section>
         <Row
           title="Delete track"
