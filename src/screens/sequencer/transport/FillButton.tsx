@@ -5,6 +5,8 @@ import { Text } from '@/src/components/Text';
 import { useControlEnvironment } from '@/src/hooks/useControlEnvironment';
 import { usePlaybackStore, useProjectStores } from '@/src/stores/projectHooks';
 
+import { HoldArea } from './HoldArea';
+
 /** Fill is active while the button is held. VoiceOver's double tap has no duration, so it toggles. */
 export function FillButton({ width }: { width: number }) {
   const { haptics } = useControlEnvironment();
@@ -26,19 +28,19 @@ export function FillButton({ width }: { width: number }) {
   }
 
   return (
-    <GlassButton
-      label="Fill"
-      accessibilityHint="Plays the steps that have the Fill condition."
-      aria-selected={isFillActive}
-      isActive={isFillActive}
-      onPressIn={startFill}
-      onPressOut={() => setFillActive(false)}
-      onAccessibilityTap={() => setFillActive(!isFillActive)}
-      style={{ width }}
-    >
-      <Text variant="subheadStrong" color={isFillActive ? 'onAccent' : 'accent'}>
-        Fill
-      </Text>
-    </GlassButton>
+    <HoldArea onPressIn={startFill} onPressOut={() => setFillActive(false)}>
+      <GlassButton
+        label="Fill"
+        accessibilityHint="Plays the steps that have the Fill condition."
+        aria-selected={isFillActive}
+        isActive={isFillActive}
+        onAccessibilityTap={() => setFillActive(!isFillActive)}
+        style={{ width }}
+      >
+        <Text variant="subheadStrong" color={isFillActive ? 'onAccent' : 'accent'}>
+          Fill
+        </Text>
+      </GlassButton>
+    </HoldArea>
   );
 }
