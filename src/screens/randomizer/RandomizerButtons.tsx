@@ -8,18 +8,26 @@ import { MutateModulationButton, MutateTrackButton } from '../shared/MutateButto
 import { findRandomizeDisabledReason } from '../shared/mutationMessages';
 import { useMutationFeedback } from '../shared/useMutationFeedback';
 
-export function RandomizerButtons({ pattern, track }: { pattern: Pattern; track: Track }) {
+interface RandomizerButtonsProps {
+  pattern: Pattern;
+  track: Track;
+  direction: 'row' | 'column' | 'column-reverse';
+}
+
+export function RandomizerButtons({ pattern, track, direction }: RandomizerButtonsProps) {
   const randomizePattern = useMutationStore((state) => state.randomizePattern);
   const reportResult = useMutationFeedback('Nothing changed. Try another density.');
+  const isSingleRow = direction === 'row';
   return (
-    <Box gap="s">
-      <Box flexDirection="row" gap="s">
+    <Box flexDirection={direction} gap="s">
+      <Box flex={isSingleRow ? 2 : undefined} flexDirection="row" gap="s">
         <MutateTrackButton track={track} variant="tinted" />
         <MutateModulationButton track={track} meter={pattern} variant="tinted" />
       </Box>
       <Button
         label="Randomize pattern"
         icon="random"
+        isFlexible={isSingleRow}
         disabledReason={findRandomizeDisabledReason(pattern.tracks)}
         onPress={() => reportResult(randomizePattern(pattern.slot))}
       />

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/src/components/Box';
 import { ScreenScrollView, useContentMargin } from '@/src/components/Screen';
-import { useIsShortWindow, useRootSize } from '@/src/hooks/useRootSize';
+import { useIsShortWindow, useIsWideWindow } from '@/src/hooks/useRootSize';
 import type { Pattern } from '@/src/project/projectSchema';
 import type { Track } from '@/src/project/trackSchema';
 import { useAppTheme } from '@/src/theme/theme';
@@ -12,8 +12,6 @@ import { useAppTheme } from '@/src/theme/theme';
 import { RandomizerButtons } from './RandomizerButtons';
 import { SettingsSection } from './SettingsSection';
 import { TRACK_ROW_HEIGHT } from './TrackRow';
-
-const MIN_TWO_COLUMN_WIDTH = 640;
 
 interface LayoutProps {
   pattern: Pattern;
@@ -30,13 +28,14 @@ function useBottomMargin(): number {
 /** The track list takes the height that the settings and the buttons leave. */
 function StackedLayout({ pattern, track, trackList }: LayoutProps) {
   const margins = { paddingHorizontal: useContentMargin(), paddingBottom: useBottomMargin() };
+  const direction = useIsWideWindow() ? 'row' : 'column';
   return (
     <Box flex={1} gap="s" paddingTop="xs" style={margins}>
       {trackList}
       <ScrollView alwaysBounceVertical={false} style={styles.stackedSettings}>
         <SettingsSection track={track} />
       </ScrollView>
-      <RandomizerButtons pattern={pattern} track={track} />
+      <RandomizerButtons pattern={pattern} track={track} direction={direction} />
     </Box>
   );
 }
@@ -47,7 +46,7 @@ function TwoColumnLayout({ pattern, track, trackList }: LayoutProps) {
     <Box flex={1} flexDirection="row" gap="m" paddingTop="xs" paddingHorizontal="l">
       <Box flex={1} justifyContent="space-between" gap="s" style={margins}>
         {trackList}
-        <RandomizerButtons pattern={pattern} track={track} />
+        <RandomizerButtons pattern={pattern} track={track} direction="column" />
       </Box>
       <Box flex={1}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={margins}>
@@ -63,7 +62,7 @@ function ScrollingLayout({ pattern, track, trackList }: LayoutProps) {
   return (
     <ScreenScrollView>
       <Box maxHeight={2 * TRACK_ROW_HEIGHT}>{trackList}</Box>
-      <RandomizerButtons pattern={pattern} track={track} />
+      <RandomizerButtons pattern={pattern} track={track} direction="column-reverse" />
       <SettingsSection track={track} />
     </ScreenScrollView>
   );
@@ -72,7 +71,7 @@ function ScrollingLayout({ pattern, track, trackList }: LayoutProps) {
 /** Arranges the tracks, the selected track's settings and the buttons for the window's size. */
 export function RandomizerLayout(props: LayoutProps) {
   const isShortWindow = useIsShortWindow();
-  const isWideWindow = useRootSize().width >= MIN_TWO_COLUMN_WIDTH;
+  const isWideWindow = useIsWideWindow();
   if (!isShortWindow) return <StackedLayout {...props} />;
   return isWideWindow ? <TwoColumnLayout {...props} /> : <ScrollingLayout {...props} />;
 }

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Box } from '@/src/components/Box';
-import { useIsShortWindow, useRootSize } from '@/src/hooks/useRootSize';
+import { useIsShortWindow, useIsWideWindow } from '@/src/hooks/useRootSize';
 import { findTrackLocation, type TrackLocation } from '@/src/project/lookup';
 import { formatNote, formatScaleNote } from '@/src/project/noteNames';
 import type { Mapping } from '@/src/project/projectSchema';
@@ -12,7 +12,7 @@ import { getDrumNote } from '@/src/project/trackNote';
 import type { Step, Track } from '@/src/project/trackSchema';
 import { PlayButton } from '@/src/screens/shared/PlayButton';
 import { useProjectStore } from '@/src/stores/projectHooks';
-import { MAX_CONTENT_WIDTH, TOUCH_TARGET } from '@/src/theme/theme';
+import { TOUCH_TARGET } from '@/src/theme/theme';
 
 import { CcLockList } from './CcLockList';
 import { ConditionField } from './ConditionField';
@@ -58,7 +58,7 @@ function TrackSheet({ location, initialStepIndex, onClose }: TrackSheetProps) {
   const editableStep = useEditableStep(track, stepIndex);
   const mapping = useProjectStore((state) => state.project.activeMapping);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
-  const isWideWindow = useRootSize().width > MAX_CONTENT_WIDTH;
+  const isWideWindow = useIsWideWindow();
   const isShortWindow = useIsShortWindow();
   const hasTwoColumns = isShortWindow && isWideWindow;
   const columnFlex = hasTwoColumns ? 1 : undefined;
