@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntranceStyle } from '@/src/hooks/useEntranceStyle';
-import { useIsShortWindow } from '@/src/hooks/useRootSize';
+import { useIsShortWindow, useIsWideWindow } from '@/src/hooks/useRootSize';
 import { useAppTheme } from '@/src/theme/theme';
 
 import { Box } from '../Box';
@@ -19,15 +19,29 @@ const TONES = {
   warning: { icon: 'warning', color: 'warning', durationMs: 7000 },
 } as const;
 
-/** Keeps the toast above the Sequencer's toolbar and transport, and above screen footers. */
-const BOTTOM_BAR_CLEARANCE = 140;
+/** The height of the Sequencer's one-row header. */
+const LANDSCAPE_TOP_OFFSET = 58;
+
+/**
+ * Places the toast over the title, clear of the main buttons at the bottom. In landscape the top
+ * row holds the transport and the right half the mutation panel, so it moves down and left.
+ */
+function usePositionStyle(): ViewStyle {
+  const { spacing } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
+  const isWideWindow = useIsWideWindow();
+  const left = insets.left + spacing.s;
+  return isShortWindow && isWideWindow
+    ? { left, right: '50%', top: insets.top + LANDSCAPE_TOP_OFFSET }
+    : { left, right: insets.right + spacing.s, top: insets.top + spacing.xxs };
+}
 
 /** Passes touches through, so that it never blocks a performer. */
 export function Toast({ toast, onTimeout }: { toast: ToastContent; onTimeout: () => void }) {
-  const { colors, shadows, borderRadii, spacing } = useAppTheme();
-  const bottom =
-    useSafeAreaInsets().bottom + (useIsShortWindow() ? spacing.m : BOTTOM_BAR_CLEARANCE);
-  const entrance = useEntranceStyle({ initialOffsetY: 16 });
+  const { colors, shadows, borderRadii } = useAppTheme();
+  const position = usePositionStyle();
+  const entrance = useEntranceStyle({ initialScale: 0.9 });
   const { icon, color, durationMs } = TONES[toast.tone];
 
   useEffect(() => {
@@ -42,7 +56,7 @@ export function Toast({ toast, onTimeout }: { toast: ToastContent; onTimeout: ()
     boxShadow: shadows.overlay,
   };
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, position]}>
       <Animated.View accessible role="alert" style={[styles.toast, surface, entrance]}>
         <Icon name={icon} size={20} color={color} />
         <Box flexShrink={1} gap="xxs">
@@ -57,19 +71,18 @@ export function Toast({ toast, onTimeout }: { toast: ToastContent; onTimeout: ()
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: 16,
-    right: 16,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    flexShrink: 1,
+    flex: 1,
     maxWidth: 420,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 18,
-    paddingVertical: 12,
+    paddingVertical: 8,
   },
 });
