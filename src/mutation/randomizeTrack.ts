@@ -61,6 +61,7 @@ function drawRatchet({ ratchetMax }: RandomizerSettings, chance: number, seed: n
 /**
  * Returns new steps for `track` from its randomizer settings. CC locks stay on their steps. Rests
  * get a velocity and a scale degree too, so that a hit that `mutateTriggers` adds later fits in.
+ * If only rests would change, it returns `track.steps`.
  */
 export function randomizeTrack(track: Track, context: RandomizerContext): Step[] {
   const { positions, role, seed } = context;
@@ -69,6 +70,8 @@ export function randomizeTrack(track: Track, context: RandomizerContext): Step[]
   const dynamicsSeed = deriveSeed(seed, SEED_KEYS.dynamics);
   const melodySeed = deriveSeed(seed, SEED_KEYS.melody);
   const hitIndices = selectHitIndices(track, { ...context, seed: placementSeed });
+  const isHit = (step: Step, stepIndex: number) => step.on || hitIndices.has(stepIndex);
+  if (listMutableIndices(track, isHit).length === 0) return track.steps;
   const degrees =
     track.noteMode === 'scale' ? createMelody(track, hitIndices, positions, melodySeed) : [];
 
