@@ -1,5 +1,6 @@
 import { useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { getElement } from '@/src/project/getElement';
 import { clampToRange, RANGES } from '@/src/project/limits';
@@ -11,6 +12,8 @@ import { PANEL_COLORS, PanelButtonRow } from './SidePanel';
 const TEMPO_INCREMENT = 10;
 const MUTE_MESSAGE = { status: 0xb0, data1: 20, data2: 127 };
 
+/** The plugin's window touches no edge of the screen. */
+const WINDOW_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const WINDOW_SIZES = [
   { maxWidth: 820, maxHeight: 420 },
   { maxWidth: 375, maxHeight: 240 },
@@ -44,7 +47,9 @@ export function FakeHost({ core, children }: PropsWithChildren<{ core: Simulated
       <View style={styles.transportBar}>
         <PanelButtonRow buttons={buttons} />
       </View>
-      <View style={[styles.pluginWindow, getElement(WINDOW_SIZES, sizeIndex)]}>{children}</View>
+      <View style={[styles.pluginWindow, getElement(WINDOW_SIZES, sizeIndex)]}>
+        <SafeAreaInsetsContext value={WINDOW_INSETS}>{children}</SafeAreaInsetsContext>
+      </View>
     </View>
   );
 }

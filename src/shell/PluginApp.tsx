@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { PluginStack } from '@/src/navigation/PluginStack';
@@ -9,7 +8,7 @@ import type { PluginStores } from '@/src/stores/pluginStores';
 
 import { AppShell } from './AppShell';
 
-/** The view of one plugin instance. */
+/** The view of one plugin instance. The entry point provides its safe-area insets. */
 export function PluginApp({ stores }: { stores: PluginStores }) {
   const { projectStores, fault, revision } = useStore(stores.documentStore);
 
@@ -24,14 +23,12 @@ export function PluginApp({ stores }: { stores: PluginStores }) {
   }, [stores]);
 
   return (
-    <SafeAreaProvider>
-      <AppShell stores={stores} allowFontScaling={false}>
-        {fault === null ? (
-          <PluginStack key={revision} stores={projectStores} />
-        ) : (
-          <PluginFaultScreen fault={fault} onStartOver={stores.startOver} />
-        )}
-      </AppShell>
-    </SafeAreaProvider>
+    <AppShell stores={stores} allowFontScaling={false}>
+      {fault === null ? (
+        <PluginStack key={revision} stores={projectStores} />
+      ) : (
+        <PluginFaultScreen fault={fault} onStartOver={stores.startOver} />
+      )}
+    </AppShell>
   );
 }

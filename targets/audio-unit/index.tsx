@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { getPluginModule } from '@/modules/midi/src/pluginModule';
 import { createPluginServices } from '@/src/services/native/pluginServices';
@@ -14,7 +15,13 @@ const registry = createInstanceRegistry(pluginModule, (coreId) =>
 /** Each view controller mounts one root, with the id of its audio unit's core. */
 function PluginRoot({ coreId }: { coreId: number }) {
   const stores = registry.findStores(coreId);
-  return stores && <PluginApp stores={stores} />;
+  return (
+    stores && (
+      <SafeAreaProvider>
+        <PluginApp stores={stores} />
+      </SafeAreaProvider>
+    )
+  );
 }
 
 registerRootComponent(PluginRoot);
