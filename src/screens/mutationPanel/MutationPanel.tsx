@@ -1,10 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Box } from '@/src/components/Box';
-import { Separator } from '@/src/components/list/Separator';
 import type { Option } from '@/src/components/option';
 import { PillGroup } from '@/src/components/PillGroup';
 import { useEntranceStyle } from '@/src/hooks/useEntranceStyle';
@@ -29,14 +28,16 @@ const TAB_OPTIONS: Option<PanelTab>[] = [
   { value: 'auto', label: 'Auto' },
 ];
 
+/** `bottom` has a fixed height. `side`, and `cover` in place of the grid, fill their parent. */
+export type PanelPlacement = 'bottom' | 'side' | 'cover';
+
 interface MutationPanelProps {
   trackId: string;
   /** Whether grid taps toggle pins. */
   isPinMode: boolean;
   onPinModeChange: (isPinMode: boolean) => void;
   onClose: () => void;
-  /** `bottom` has a fixed height. `side` fills its parent and has a close button. */
-  placement: 'bottom' | 'side';
+  placement: PanelPlacement;
 }
 
 export function MutationPanel(props: MutationPanelProps) {
@@ -48,18 +49,24 @@ export function MutationPanel(props: MutationPanelProps) {
   const [laneId, setLaneId] = useState<LaneId>('velocity');
   const [{ height }, handleLayout] = useLayoutSize();
   const surfaceStyle = useSurfaceStyle(placement);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => scrollViewRef.current?.flashScrollIndicators(), [tab, height]);
   if (location === undefined) return null;
 
-  const isSide = placement === 'side';
-  const isScrolling = isSide && height > 0 && height < PANEL_HEIGHT;
+  const isBottom = placement === 'bottom';
+  const isScrolling = !isBottom && height > 0 && height < PANEL_HEIGHT;
   return (
     <Animated.View style={surfaceStyle} onLayout={handleLayout}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.column, styles.body]}>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.column, styles.body, !isScrolling && styles.topPadding]}
+      >
         <PanelHeader
           location={location}
           isPinMode={isPinMode}
           onPinModeChange={onPinModeChange}
-          onClose={isSide ? onClose : undefined}
+          onClose={isBottom ? undefined : onClose}
         />
         <PillGroup label="Mutation" options={TAB_OPTIONS} value={tab} onChange={setTab} />
         {tab === 'triggers' && <TriggersTab track={location.track} />}
@@ -73,27 +80,25 @@ export function MutationPanel(props: MutationPanelProps) {
         )}
         {tab === 'auto' && <AutoTab location={location} />}
       </ScrollView>
-      {isScrolling && <Separator />}
-      <Box
-        paddingTop={isScrolling ? 'xs' : 'none'}
-        paddingBottom={isScrolling ? 'xs' : 's'}
-        style={styles.column}
-      >
-        <PanelButtons location={location} tab={tab} isNarrow={isSide} />
+      <Box paddingBottom={isScrolling ? 'xs' : 's'} style={styles.column}>
+        <PanelButtons location={location} tab={tab} isNarrow={!isBottom} />
       </Box>
     </Animated.View>
   );
 }
 
-function useSurfaceStyle(placement: MutationPanelProps['placement']) {
+function useSurfaceStyle(placement: PanelPlacement) {
   const { colors, shadows, borderRadii } = useAppTheme();
   const isBottom = placement === 'bottom';
   const entrance = useEntranceStyle(isBottom ? { initialOffsetY: 48 } : { initialScale: 0.96 });
   const radius = borderRadii.menu;
-  const shape = isBottom
-    ? { height: PANEL_HEIGHT, borderTopLeftRadius: radius, borderTopRightRadius: radius }
-    : { flex: 1, borderRadius: radius };
-  return [shape, { backgroundColor: colors.card, boxShadow: shadows.control }, entrance];
+  const size = isBottom ? { height: PANEL_HEIGHT } : { flex: 1 };
+  const corners =
+    placement === 'side'
+      ? { borderRadius: radius }
+      : { borderTopLeftRadius: radius, borderTopRightRadius: radius };
+  const boxShadow = `0 0 0 0.5px ${colors.separator}, ${shadows.control}`;
+  return [size, corners, { backgroundColor: colors.card, boxShadow }, entrance];
 }
 
 const styles = StyleSheet.create({
@@ -103,5 +108,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: 16,
   },
-  body: { flexGrow: 1, paddingTop: 4 },
+  body: { flexGrow: 1 },
+  topPadding: { paddingTop: 4 },
 });

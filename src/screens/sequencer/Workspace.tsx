@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/src/components/Banner';
 import { Box } from '@/src/components/Box';
-import { MutationPanel } from '@/src/screens/mutationPanel/MutationPanel';
+import { MutationPanel, type PanelPlacement } from '@/src/screens/mutationPanel/MutationPanel';
 
 import { Grid } from './grid/Grid';
 import type { StepAddress } from './grid/gridContext';
@@ -32,13 +32,27 @@ function PinModeBanner({ onDone }: { onDone: () => void }) {
   );
 }
 
+function getPanelStyle(placement: PanelPlacement, bottomInset: number): ViewStyle {
+  switch (placement) {
+    case 'bottom':
+      return {};
+    case 'side':
+      return {
+        width: SIDE_PANEL_WIDTH,
+        paddingRight: PANEL_MARGIN,
+        paddingBottom: Math.max(bottomInset, PANEL_MARGIN),
+      };
+    case 'cover':
+      return { flex: 1, paddingBottom: bottomInset };
+  }
+}
+
 /** The grid and the mutation panel. A panel that covers the grid uncovers it during pin mode. */
 export function Workspace({ slot, layout, panel, onEditStep }: WorkspaceProps) {
   const { panelPlacement } = layout;
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, PANEL_MARGIN);
+  const insets = useSafeAreaInsets();
   const isPanelHidden = panelPlacement === 'cover' && panel.isPinMode;
   const isGridHidden = panelPlacement === 'cover' && !panel.isPinMode;
-  const isBottom = panelPlacement === 'bottom';
 
   return (
     <Box flex={1} flexDirection={panelPlacement === 'side' ? 'row' : 'column'}>
@@ -56,19 +70,13 @@ export function Workspace({ slot, layout, panel, onEditStep }: WorkspaceProps) {
         />
       </Box>
       {panelPlacement !== null && (
-        <Box
-          style={[
-            styles[panelPlacement],
-            !isBottom && { paddingBottom },
-            isPanelHidden && styles.hidden,
-          ]}
-        >
+        <Box style={isPanelHidden ? styles.hidden : getPanelStyle(panelPlacement, insets.bottom)}>
           <MutationPanel
             trackId={panel.selectedTrackId}
             isPinMode={panel.isPinMode}
             onPinModeChange={panel.setPinMode}
             onClose={panel.closePanel}
-            placement={isBottom ? 'bottom' : 'side'}
+            placement={panelPlacement}
           />
         </Box>
       )}
@@ -76,9 +84,4 @@ export function Workspace({ slot, layout, panel, onEditStep }: WorkspaceProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  bottom: {},
-  side: { width: SIDE_PANEL_WIDTH, paddingRight: PANEL_MARGIN },
-  cover: { flex: 1, paddingHorizontal: PANEL_MARGIN },
-  hidden: { display: 'none' },
-});
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

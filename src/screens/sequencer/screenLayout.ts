@@ -1,4 +1,5 @@
 import type { Size } from '@/src/hooks/useLayoutSize';
+import type { PanelPlacement } from '@/src/screens/mutationPanel/MutationPanel';
 
 export const SIDE_PANEL_WIDTH = 344;
 const MIN_GRID_WIDTH = 320;
@@ -8,8 +9,8 @@ const MIN_HEIGHT_FOR_SLOTS_AND_PANEL = 720;
 
 export interface ScreenLayout {
   isTablet: boolean;
-  /** Where the open mutation panel sits; `cover` replaces the grid. */
-  panelPlacement: 'bottom' | 'side' | 'cover' | null;
+  /** `null` while the mutation panel is closed. */
+  panelPlacement: PanelPlacement | null;
   /** Whether the slot row folds into the header to make room for the bottom panel. */
   isHeaderCondensed: boolean;
   isGridDense: boolean;

@@ -24,14 +24,15 @@ function listGenerationLabels() {
     .map((card) => card.props.accessibilityLabel.replace('Hold variation, ', ''));
 }
 
-it('saves the mode and the interval', async () => {
+it.each([
+  ['Mode, Vary', { mode: 'vary' }],
+  ['Every, 4 bars', { intervalBarCount: 4 }],
+])('saves the choice of %s', async (optionName, expected) => {
   const { services } = await renderAuto('off');
 
-  await pressControl('radio', 'Mode, Vary');
-  await pressControl('radio', 'Every, 4 bars');
+  await pressControl('radio', optionName);
 
-  const { auto } = (await readSavedTrack(services)).mutation;
-  expect(auto).toMatchObject({ mode: 'vary', intervalBarCount: 4 });
+  expect((await readSavedTrack(services)).mutation.auto).toMatchObject(expected);
 });
 
 it('saves the options', async () => {

@@ -1,26 +1,31 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { getElement } from '@/src/project/getElement';
 import { RANGES } from '@/src/project/limits';
 import type { TrackLocation } from '@/src/project/lookup';
 import type { Step } from '@/src/project/trackSchema';
 import { useAppTheme } from '@/src/theme/theme';
-import { getTrackColor } from '@/src/theme/trackColors';
+import { applyOpacity, getTrackColor } from '@/src/theme/trackColors';
 
 /** Sizes in a view box where each step is 1 wide and 1 high. */
 const BAR_WIDTH = 0.76;
-const REST_HEIGHT = 0.12;
-const MIN_HIT_HEIGHT = 0.3;
+const BAR_HEIGHT = 0.78;
+const MARK_HEIGHT = 0.12;
+const MIN_HIT_FRACTION = 0.3;
 
+const REST_OPACITY = 0.24;
+
+/** A hit's height is its velocity, and a rest is an empty bar of full height. */
 function getBarHeight({ on, velocity }: Step): number {
-  if (!on) return REST_HEIGHT;
-  return MIN_HIT_HEIGHT + ((1 - MIN_HIT_HEIGHT) * velocity) / RANGES.velocity.max;
+  if (!on) return BAR_HEIGHT;
+  return (
+    BAR_HEIGHT * (MIN_HIT_FRACTION + ((1 - MIN_HIT_FRACTION) * velocity) / RANGES.velocity.max)
+  );
 }
 
-function drawBar(step: Step, stepIndex: number): string {
-  const left = stepIndex + (1 - BAR_WIDTH) / 2;
-  return `M${left} 1v${-getBarHeight(step)}h${BAR_WIDTH}V1z`;
+function drawRectangle(stepIndex: number, bottom: number, height: number): string {
+  return `M${stepIndex + (1 - BAR_WIDTH) / 2} ${bottom}v${-height}h${BAR_WIDTH}v${height}z`;
 }
 
 interface GenerationThumbnailProps {
@@ -28,15 +33,11 @@ interface GenerationThumbnailProps {
   steps: readonly Step[];
 }
 
-/** Draws a generation, with the triggers that differ from the stored steps in the text color. */
+/** Draws a generation, and underlines the triggers that differ from the stored steps. */
 export function GenerationThumbnail({ location, steps }: GenerationThumbnailProps) {
   const { track, trackIndex } = location;
   const { colors } = useAppTheme();
-
-  function getBarColor({ on }: Step, stepIndex: number): string {
-    if (on !== getElement(track.steps, stepIndex).on) return colors.text;
-    return on ? getTrackColor(trackIndex) : colors.separator;
-  }
+  const restColor = applyOpacity(colors.secondaryText, REST_OPACITY);
 
   return (
     <View style={styles.container}>
@@ -48,7 +49,15 @@ export function GenerationThumbnail({ location, steps }: GenerationThumbnailProp
         style={StyleSheet.absoluteFill}
       >
         {steps.slice(0, track.length).map((step, stepIndex) => (
-          <Path key={stepIndex} d={drawBar(step, stepIndex)} fill={getBarColor(step, stepIndex)} />
+          <G key={stepIndex}>
+            <Path
+              d={drawRectangle(stepIndex, BAR_HEIGHT, getBarHeight(step))}
+              fill={step.on ? getTrackColor(trackIndex) : restColor}
+            />
+            {step.on !== getElement(track.steps, stepIndex).on && (
+              <Path d={drawRectangle(stepIndex, 1, MARK_HEIGHT)} fill={colors.accent} />
+            )}
+          </G>
         ))}
       </Svg>
     </View>

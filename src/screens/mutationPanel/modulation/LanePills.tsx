@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 
+import { Box } from '@/src/components/Box';
 import { useDialogs } from '@/src/components/overlays/useDialogs';
 import { Pill } from '@/src/components/Pill';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
@@ -29,7 +30,8 @@ function AddCcPill({ track, onAdd }: { track: Track; onAdd: (cc: number) => void
 
   return (
     <Pill
-      label="Add CC"
+      aria-label="Add CC"
+      label="CC"
       icon="add"
       disabledReason={canAddCcLane(track) ? undefined : LIMIT_MESSAGES.ccLanes}
       onPress={() => void pickCc()}
@@ -61,38 +63,41 @@ export function LanePills({ track, lanes, selectedLaneId, onSelect }: LanePillsP
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.pills}
-      onLayout={handleLayout}
-    >
-      {lanes.map(({ id, label }) => {
-        const isEnabled = findLaneSettings(track, id)?.enabled ?? false;
-        return (
-          <Pill
-            key={id}
-            role="radio"
-            aria-label={`${label}, ${isEnabled ? 'on' : 'off'}`}
-            aria-checked={id === selectedLaneId}
-            label={label}
-            icon={isEnabled ? 'check' : undefined}
-            emphasis="tinted"
-            isSelected={id === selectedLaneId}
-            onPress={() => onSelect(id)}
-            onLayout={(event) => recordCenter(id, event)}
-          />
-        );
-      })}
+    <Box flexDirection="row" alignItems="center">
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.pills}
+        onLayout={handleLayout}
+      >
+        {lanes.map(({ id, label }) => {
+          const isEnabled = findLaneSettings(track, id)?.enabled ?? false;
+          return (
+            <Pill
+              key={id}
+              role="radio"
+              aria-label={`${label}, ${isEnabled ? 'on' : 'off'}`}
+              aria-checked={id === selectedLaneId}
+              label={label}
+              icon={isEnabled ? 'check' : undefined}
+              emphasis="tinted"
+              isSelected={id === selectedLaneId}
+              onPress={() => onSelect(id)}
+              onLayout={(event) => recordCenter(id, event)}
+            />
+          );
+        })}
+      </ScrollView>
+      <Box width={1} height={36} marginRight="xs" backgroundColor="separator" />
       <AddCcPill track={track} onAdd={onSelect} />
-    </ScrollView>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  // The row runs under the panel's margins, so that a cut-off pill shows that it scrolls.
-  scrollView: { flexGrow: 0, marginHorizontal: -16 },
-  pills: { gap: 4, paddingHorizontal: 16 },
+  // The row runs under the panel's left margin, so that pills scroll to its edge.
+  scrollView: { flex: 1, marginLeft: -16 },
+  pills: { gap: 4, paddingLeft: 16, paddingRight: 4 },
 });

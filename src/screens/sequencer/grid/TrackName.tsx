@@ -19,7 +19,7 @@ export interface TrackNameProps {
   isStacked: boolean;
 }
 
-function StatusLine({ detailText, isAuto, isLocked, isSlotMissing }: TrackStatus) {
+function TrackStatusLine({ detailText, isAuto, isLocked, isSlotMissing }: TrackStatus) {
   const { isComfort } = useGrid().metrics;
   return (
     <Box flexDirection="row" alignItems="center" gap={isComfort ? 's' : 'xs'}>
@@ -80,7 +80,7 @@ export function TrackName({ track, trackIndex, isSelected, isStacked }: TrackNam
       >
         {track.name}
       </GridText>
-      {hasStatus && <StatusLine {...status} />}
+      {hasStatus && <TrackStatusLine {...status} />}
     </Touchable>
   );
 }
