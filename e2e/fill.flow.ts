@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+
+import { test } from './fixtures';
+
+test('Fill stays held while a second pointer mutes a track', async ({ page }) => {
+  await page.goto('/project/demo?scenario=demo');
+  const fillButton = page.getByRole('button', { name: 'Fill' });
+  // The button's parent takes the pointer events, which fails Playwright's hit test.
+  await fillButton.hover({ force: true });
+  await page.mouse.down();
+
+  await page.getByRole('button', { name: 'Mute Kick' }).tap();
+  await page.getByRole('button', { name: 'Unmute Kick' }).waitFor();
+
+  await expect(fillButton).toHaveAttribute('aria-selected', 'true');
+});
