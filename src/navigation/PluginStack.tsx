@@ -1,5 +1,5 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useEntranceStyle } from '@/src/hooks/useEntranceStyle';
@@ -24,11 +24,14 @@ export function PluginStack({ stores }: { stores: ProjectStores }) {
   const [destinations, setDestinations] = useState<Destination[]>([]);
   const navigation = useMemo<ProjectNavigation>(
     () => ({
-      openScreen: (destination) =>
+      openScreen(destination) {
+        // The covered screen stays mounted, and so would keep its keyboard.
+        Keyboard.dismiss();
         setDestinations((current) => [
           ...current.filter(({ screen }) => screen !== destination.screen),
           destination,
-        ]),
+        ]);
+      },
       goBack: () => setDestinations((current) => current.slice(0, -1)),
     }),
     [],

@@ -7,14 +7,15 @@ import { useEntranceStyle } from '@/src/hooks/useEntranceStyle';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useRootSize } from '@/src/hooks/useRootSize';
 import { clampToRange } from '@/src/project/limits';
-import { TOUCH_TARGET, useAppTheme } from '@/src/theme/theme';
+import { useAppTheme } from '@/src/theme/theme';
 
 import { Icon } from '../Icon';
 import type { IconName } from '../iconTable';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const MENU_WIDTH = 250;
+import { getMenuLayout, MENU_COLUMN_WIDTH, MENU_PADDING, MENU_ROW_HEIGHT } from './menuLayout';
+
 const EDGE_MARGIN = 8;
 const ANCHOR_GAP = 6;
 
@@ -66,6 +67,14 @@ export function Menu({ items, anchor, onClose }: MenuProps) {
   const entrance = useEntranceStyle({ initialScale: 0.9 });
   const minTop = insets.top + EDGE_MARGIN;
   const maxBottom = rootSize.height - insets.bottom - EDGE_MARGIN;
+  const { columnCount, rowCount, maxHeight } = getMenuLayout(items.length, {
+    width: rootSize.width - insets.left - insets.right - 2 * EDGE_MARGIN,
+    height: maxBottom - minTop,
+  });
+  const width = columnCount * MENU_COLUMN_WIDTH;
+  const columns = Array.from({ length: columnCount }, (_, index) =>
+    items.slice(index * rowCount, (index + 1) * rowCount),
+  );
 
   function measureAnchor() {
     containerRef.current?.measureInWindow((containerX, containerY) => {
@@ -85,12 +94,12 @@ export function Menu({ items, anchor, onClose }: MenuProps) {
     const top = topBelow + height <= maxBottom ? topBelow : frame.y - ANCHOR_GAP - height;
     return {
       top: clampToRange(top, { min: minTop, max: maxBottom - height }),
-      left: Math.max(insets.left + EDGE_MARGIN, frame.x + frame.width - MENU_WIDTH),
+      left: Math.max(insets.left + EDGE_MARGIN, frame.x + frame.width - width),
     };
   }
 
   const surface = {
-    maxHeight: maxBottom - minTop,
+    maxHeight,
     borderRadius: borderRadii.menu,
     backgroundColor: colors.elevated,
     boxShadow: shadows.overlay,
@@ -106,6 +115,7 @@ export function Menu({ items, anchor, onClose }: MenuProps) {
       <View
         style={[
           styles.menu,
+          { width },
           anchorFrame && height > 0 ? getPosition(anchorFrame) : styles.unmeasured,
         ]}
         onLayout={handleMenuLayout}
@@ -114,11 +124,15 @@ export function Menu({ items, anchor, onClose }: MenuProps) {
           <ScrollView
             ref={scrollViewRef}
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.rows}
+            contentContainerStyle={styles.columns}
             onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
           >
-            {items.map((item) => (
-              <MenuRow key={item.label} item={item} onPress={() => onClose(item)} />
+            {columns.map((columnItems, columnIndex) => (
+              <View key={columnIndex}>
+                {columnItems.map((item) => (
+                  <MenuRow key={item.label} item={item} onPress={() => onClose(item)} />
+                ))}
+              </View>
             ))}
           </ScrollView>
         </Animated.View>
@@ -128,11 +142,12 @@ export function Menu({ items, anchor, onClose }: MenuProps) {
 }
 
 const styles = StyleSheet.create({
-  menu: { position: 'absolute', width: MENU_WIDTH },
+  menu: { position: 'absolute' },
   unmeasured: { opacity: 0 },
-  rows: { paddingVertical: 8 },
+  columns: { flexDirection: 'row', paddingVertical: MENU_PADDING },
   row: {
-    minHeight: TOUCH_TARGET,
+    width: MENU_COLUMN_WIDTH,
+    minHeight: MENU_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
