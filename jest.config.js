@@ -14,6 +14,8 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: iosPreset.transform,
+      // Each edit starts an autosave timer. A real one would outlive its test file.
+      fakeTimers: { enableGlobally: true },
     },
     {
       ...sharedConfig,

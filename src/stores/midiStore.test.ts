@@ -2,6 +2,7 @@ import { CONTROLLER, DRUM_MACHINE } from '@/dev/fakes/fakePorts';
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { CONNECTED_MIDI_SETTINGS, storeInitialState } from '@/dev/fixtures/initialState';
 import { MIDI_SETTINGS_KEY } from '@/src/storage/midiSettings';
+import { flushPromises } from '@/test/library';
 
 import { createStandaloneStores } from './standaloneStores';
 
@@ -10,10 +11,6 @@ const ALL_HARDWARE = { outputs: [DRUM_MACHINE], inputs: [CONTROLLER] };
 const NO_ROUTING = { outputIds: [], inputId: null };
 const HARDWARE_ROUTING = { outputIds: ['1001'], inputId: '2001' };
 const NETWORK_SELECTION = { selectedOutputIds: ['network'], selectedInputId: 'network' };
-
-function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 async function launchStore({ midiSettings = undefined, services = createFakeServices() } = {}) {
   storeInitialState(services.storage, { midiSettings });
