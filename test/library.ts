@@ -21,13 +21,13 @@ export async function flushPromises() {
 export function createLibrary(storage = createStorage(), otherServices = {}) {
   const stores = createStandaloneStores({ ...createFakeServices(), ...otherServices, storage });
   const getState = stores.libraryStore.getState;
-  const { load, createProject, duplicateProject, renameProject, deleteProject } = getState();
+  const { loadLibrary, createProject, duplicateProject, renameProject, deleteProject } = getState();
   const { openProject, closeProject } = getState();
   const getProjectState = () => getState().openProjectStores?.projectStore.getState();
   return {
     ...stores,
     getState,
-    load,
+    loadLibrary,
     createProject,
     duplicateProject,
     renameProject,

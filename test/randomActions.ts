@@ -121,5 +121,5 @@ export const PROJECT_ACTIONS = {
     stores.mutationStore.getState().mutateTrack(pickTrack(stores, value).id),
   randomizePattern: (stores) =>
     stores.mutationStore.getState().randomizePattern(getShownPattern(stores).slot),
-  undo: ({ mutationStore }) => mutationStore.getState().undo(),
+  undoMutation: ({ mutationStore }) => mutationStore.getState().undoMutation(),
 };

@@ -18,7 +18,7 @@ type HitMutator = (hit: Step, stepIndex: number) => void;
 
 interface TargetRule {
   /** Returns whether the track's ranges and `depth` let any value move. */
-  hasRoom: (track: Track, depth: number) => boolean;
+  canMoveValue: (track: Track, depth: number) => boolean;
   isEligible: (hit: Step, position: BeatPosition) => boolean;
   createMutator: (track: Track, depth: number, context: MutationContext) => HitMutator;
 }
@@ -66,7 +66,7 @@ function getNeighborValue(value: number, range: NumberRange, seed: number): numb
 }
 
 const velocityRule: TargetRule = {
-  hasRoom: (track, depth) => getMaxMovement(getVelocityRange(track), depth) > 0,
+  canMoveValue: (track, depth) => getMaxMovement(getVelocityRange(track), depth) > 0,
   isEligible: () => true,
   createMutator(track, depth, context) {
     const range = getVelocityRange(track);
@@ -87,7 +87,7 @@ const velocityRule: TargetRule = {
 };
 
 const probabilityRule: TargetRule = {
-  hasRoom: (track, depth) => getMaxMovement(getProbabilityRange(track), depth) > 0,
+  canMoveValue: (track, depth) => getMaxMovement(getProbabilityRange(track), depth) > 0,
   isEligible: (_, position) => position.offsetTicks > 0,
   createMutator(track, depth, { seed }) {
     const range = getProbabilityRange(track);
@@ -100,7 +100,7 @@ const probabilityRule: TargetRule = {
 };
 
 const ratchetRule: TargetRule = {
-  hasRoom: (track) => track.randomizer.ratchetMax > 1,
+  canMoveValue: (track) => track.randomizer.ratchetMax > 1,
   isEligible: () => true,
   createMutator(track, depth, { positions, seed }) {
     const range = { min: 1, max: track.randomizer.ratchetMax };
@@ -115,7 +115,7 @@ const ratchetRule: TargetRule = {
 };
 
 const conditionRule: TargetRule = {
-  hasRoom: () => true,
+  canMoveValue: () => true,
   isEligible: ({ condition }, position) =>
     position.offsetTicks > 0 && (condition === 'always' || isRatioCondition(condition)),
   createMutator(_, depth, { seed }) {
@@ -130,7 +130,7 @@ const conditionRule: TargetRule = {
 };
 
 const pitchRule: TargetRule = {
-  hasRoom: (track) => track.noteMode === 'scale',
+  canMoveValue: (track) => track.noteMode === 'scale',
   isEligible: () => true,
   createMutator(track, depth, { positions, baselineSteps, seed }) {
     const baselineHits = baselineSteps.slice(0, track.length).filter((step) => step.on);

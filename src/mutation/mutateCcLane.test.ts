@@ -114,7 +114,7 @@ describe('findLaneBlocker', () => {
     [{}, { hits: 'x' }, null],
     [{}, { hits: '' }, 'noEligibleSteps'],
     [{}, { hits: 'x', steps: { 0: { ccLocks: FOUR_LOCKS } } }, 'noEligibleSteps'],
-    [{ min: 64, max: 64 }, { hits: 'x' }, 'noRoom'],
+    [{ min: 64, max: 64 }, { hits: 'x' }, 'rangeTooNarrow'],
   ])('for the lane %j on %j is %s', (lane, trackSpec, expected) => {
     const track = buildTrack({ ...trackSpec, mutation: { ccLanes: [{ cc: 74, ...lane }] } });
 

@@ -10,7 +10,7 @@ import { listMutableIndices } from './stepSelection';
 import { getMaxMovement } from './valueMovement';
 
 /** Why a target or lane cannot change: its range and depth allow no move, or no step qualifies. */
-export type ModulationBlocker = 'noRoom' | 'noEligibleSteps';
+export type ModulationBlocker = 'rangeTooNarrow' | 'noEligibleSteps';
 
 /** Separates the seeds of the targets from those of the lanes, which are keyed by CC number. */
 const FIRST_TARGET_SEED_KEY = 128;
@@ -32,12 +32,13 @@ export function findTargetBlocker(
   target: ModulationTarget,
   positions: readonly BeatPosition[],
 ): ModulationBlocker | null {
-  if (!TARGET_RULES[target].hasRoom(track, track.mutation.targets[target].depth)) return 'noRoom';
+  if (!TARGET_RULES[target].canMoveValue(track, track.mutation.targets[target].depth))
+    return 'rangeTooNarrow';
   return listTargetIndices(track, target, positions).length === 0 ? 'noEligibleSteps' : null;
 }
 
 export function findLaneBlocker(track: Track, lane: CcLane): ModulationBlocker | null {
-  if (getMaxMovement(lane, lane.depth) === 0) return 'noRoom';
+  if (getMaxMovement(lane, lane.depth) === 0) return 'rangeTooNarrow';
   return listLaneIndices(track, lane.cc).length === 0 ? 'noEligibleSteps' : null;
 }
 
@@ -45,7 +46,7 @@ function mutateTargets(track: Track, context: MutationContext): Step[] {
   const steps = track.steps.map((step) => (step.on ? { ...step } : step));
   listModulationTargets(track).forEach((target, targetIndex) => {
     const { enabled, depth } = track.mutation.targets[target];
-    if (!enabled || !TARGET_RULES[target].hasRoom(track, depth)) return;
+    if (!enabled || !TARGET_RULES[target].canMoveValue(track, depth)) return;
     const seed = deriveSeed(context.seed, FIRST_TARGET_SEED_KEY + targetIndex);
     const mutateHit = TARGET_RULES[target].createMutator(track, depth, { ...context, seed });
     for (const stepIndex of listTargetIndices(track, target, context.positions)) {

@@ -27,7 +27,7 @@ export function PluginApp({ stores }: { stores: PluginStores }) {
       {fault === null ? (
         <PluginStack key={revision} stores={projectStores} />
       ) : (
-        <PluginFaultScreen fault={fault} onStartOver={stores.startOver} />
+        <PluginFaultScreen fault={fault} onStartOver={stores.resetDocument} />
       )}
     </AppShell>
   );

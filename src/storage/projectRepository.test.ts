@@ -36,7 +36,7 @@ describe('the index', () => {
     const storage = await createIndexedStorage(OLDER, NEWER);
     const getItem = jest.spyOn(storage, 'getItem');
 
-    await createLibrary(storage).load();
+    await createLibrary(storage).loadLibrary();
 
     expect(getItem.mock.calls).toEqual([['project-index']]);
   });
@@ -88,7 +88,7 @@ describe('the index', () => {
     const storage = createStorage(OLDER);
     delayReads(storage, 100);
     const library = createLibrary(storage);
-    library.load();
+    library.loadLibrary();
     await jest.advanceTimersByTimeAsync(timeMs);
 
     library.createProject();

@@ -47,5 +47,8 @@ export async function loadPresets({
   mappingStore,
   patternPresetStore,
 }: CommonStores): Promise<void> {
-  await Promise.all([mappingStore.getState().load(), patternPresetStore.getState().load()]);
+  await Promise.all([
+    mappingStore.getState().loadPresets(),
+    patternPresetStore.getState().loadPresets(),
+  ]);
 }

@@ -22,7 +22,7 @@ beforeEach(async () => {
   library = await launchLibrary(storage);
 });
 
-describe('load', () => {
+describe('loadLibrary', () => {
   it('finds no project in a fresh install', async () => {
     expect((await launchLibrary()).getState()).toMatchObject({ status: 'ready', summaries: [] });
   });
@@ -37,7 +37,7 @@ describe('load', () => {
     jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('read failed'));
     const failedLibrary = await launchLibrary(storage);
 
-    await failedLibrary.load();
+    await failedLibrary.loadLibrary();
 
     expect(failedLibrary.getState()).toMatchObject({ status: 'ready', summaries: [{}, {}] });
   });

@@ -20,12 +20,12 @@ const FAULT_EXPLANATIONS: Record<ProjectFault | 'deleted', string> = {
 };
 
 export interface LibraryState {
-  /** `failed` means that storage could not be listed; `load` can be called again. */
+  /** `failed` means that storage could not be listed; `loadLibrary` can be called again. */
   status: 'loading' | 'ready' | 'failed';
   summaries: ProjectSummary[];
   openProjectStores: ProjectStores | null;
   /** Loads the project index and the presets. */
-  load: () => Promise<void>;
+  loadLibrary: () => Promise<void>;
   /** Returns the new project's id. */
   createProject: () => string;
   duplicateProject: (projectId: string) => Promise<void>;
@@ -139,7 +139,7 @@ export function createLibraryStore(
       openProjectStores: null,
       closeProject,
 
-      async load() {
+      async loadLibrary() {
         const results = await Promise.allSettled([
           repository.loadIndex(),
           loadPresets(commonStores),

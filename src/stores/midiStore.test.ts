@@ -14,8 +14,9 @@ const NETWORK_SELECTION = { selectedOutputIds: ['network'], selectedInputId: 'ne
 
 async function launchStore({ midiSettings = undefined, services = createFakeServices() } = {}) {
   storeInitialState(services.storage, { midiSettings });
-  const { load, toggleOutput, selectInput } = createStandaloneStores(services).midiStore.getState();
-  await load();
+  const { loadSettings, toggleOutput, selectInput } =
+    createStandaloneStores(services).midiStore.getState();
+  await loadSettings();
   await flushPromises();
   return { ...services, toggleOutput, selectInput };
 }

@@ -20,7 +20,7 @@ interface Endpoints {
 
 export interface MidiState extends MidiSettings, Endpoints {
   linkStatus: LinkStatus;
-  load: () => Promise<void>;
+  loadSettings: () => Promise<void>;
   /** Selecting the network session first asks for local-network access. */
   toggleOutput: (endpointId: string) => Promise<void>;
   selectInput: (endpointId: string | null) => Promise<void>;
@@ -114,7 +114,7 @@ export function createMidiStore(services: StandaloneServices, storage: BufferedS
       linkStatus: link.getStatus(),
       requestNetworkAccess,
 
-      async load() {
+      async loadSettings() {
         set(await loadMidiSettings(storage));
         applyRouting();
         recheckNetworkAccess();

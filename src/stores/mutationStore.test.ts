@@ -33,7 +33,7 @@ describe.each(GENERATING_ACTIONS)('%s', (_name, generate) => {
     const app = openKit();
     generate(app);
     const firstSteps = app.getSteps();
-    app.undo();
+    app.undoMutation();
 
     generate(app);
 
@@ -53,8 +53,8 @@ describe.each(GENERATING_ACTIONS)('%s', (_name, generate) => {
     const { patterns } = app.getProject();
     generate(app);
 
-    app.undo();
-    app.undo();
+    app.undoMutation();
+    app.undoMutation();
 
     expect(app.getProject().patterns).toEqual(patterns);
   });
@@ -113,7 +113,7 @@ describe('Undo', () => {
   });
 
   it.each([
-    ['it is used', (app) => app.undo()],
+    ['it is used', (app) => app.undoMutation()],
     ['a manual edit of the same track', (app) => app.setTrigger(TRACK_ID, 1, { on: true })],
     ['a manual edit of another track', (app) => app.setTrigger(SNARE_ID, 1, { on: true })],
   ])('ends after %s', (_description, act) => {
@@ -131,7 +131,7 @@ describe('Undo', () => {
     app.mutateTrack(TRACK_ID);
     app.editTrack(TRACK_ID, (track) => (track.muted = true));
 
-    app.undo();
+    app.undoMutation();
 
     expect(app.getTrack()).toMatchObject({ muted: true, steps });
   });
@@ -142,7 +142,7 @@ describe('Undo', () => {
     app.randomizePattern(1);
     app.editProject((project) => deleteTrack(project, SNARE_ID));
 
-    app.undo();
+    app.undoMutation();
 
     expect(app.getProject().patterns[0].tracks).toEqual([kick]);
   });
@@ -153,7 +153,7 @@ describe('Undo', () => {
     const mutatedSteps = app.getSteps();
     app.revertTrack(TRACK_ID);
 
-    app.undo();
+    app.undoMutation();
 
     expect(app.getSteps()).toEqual(mutatedSteps);
   });
@@ -163,7 +163,7 @@ describe('Undo', () => {
     app.mutateTrack(TRACK_ID);
     app.keepTrack(TRACK_ID);
 
-    app.undo();
+    app.undoMutation();
     app.revertTrack(TRACK_ID);
 
     expect(formatTriggers(app.getSteps())).toBe('x..x..x...x..x..');
@@ -174,7 +174,7 @@ describe('Undo', () => {
     app.mutateTrack(TRACK_ID);
     app[action](SNARE_ID);
 
-    app.undo();
+    app.undoMutation();
 
     expect(formatTriggers(app.getSteps())).toBe('x..x..x...x..x..');
   });

@@ -41,7 +41,7 @@ export interface MutationState {
   revertTrack: (trackId: string) => void;
   keepTrack: (trackId: string) => void;
   keepVariation: (trackId: string) => void;
-  undo: () => void;
+  undoMutation: () => void;
   /** Applies a manual step edit to the baseline and ends Undo. `StepEditor` calls it. */
   recordManualEdit: (trackId: string, recipe: (draftSteps: Step[]) => void) => void;
 }
@@ -140,7 +140,7 @@ export function createMutationStore(
         commitVersions(manualPattern, new Map([[trackId, version]]));
       },
 
-      undo() {
+      undoMutation() {
         const { undoRecord } = get();
         const { patterns } = projectStore.getState().project;
         const pattern = patterns.find(({ id }) => id === undoRecord?.patternId);

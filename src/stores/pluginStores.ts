@@ -22,7 +22,7 @@ type DocumentState = DocumentContent & {
 export interface PluginStores extends CommonStores {
   documentStore: StoreApi<DocumentState>;
   /** Replaces the host's state with a new project. */
-  startOver: () => void;
+  resetDocument: () => void;
   dispose: () => void;
 }
 
@@ -69,7 +69,7 @@ export function createPluginStores(services: PluginServices): PluginStores {
   return {
     ...commonStores,
     documentStore,
-    startOver: () => replaceContent(openNewProject),
+    resetDocument: () => replaceContent(openNewProject),
     dispose() {
       unsubscribeRestore();
       documentStore.getState().projectStores?.dispose();

@@ -83,7 +83,7 @@ it('keeps a pattern preset after a relaunch', async () => {
 it('keeps a preset that is added during a slow load', async () => {
   delayReads(storage, 100);
   getMappings = createLibrary(storage).mappingStore.getState;
-  getMappings().load();
+  getMappings().loadPresets();
   await jest.advanceTimersByTimeAsync(150);
 
   getMappings().addPreset({ ...KIT, name: 'New' });

@@ -9,13 +9,13 @@ export interface PresetState<Item extends Preset> {
   presets: Item[];
   /** The number of stored presets that could not be read. */
   damagedCount: number;
-  load: () => Promise<void>;
+  loadPresets: () => Promise<void>;
   /** Stores a new preset and returns it, with a numbered name if its own was taken. */
   addPreset: (fields: Omit<Item, 'id'>) => Item;
   /** Replaces the preset with the same id and returns it, likewise with a unique name. */
   updatePreset: (preset: Item) => Item;
   deletePreset: (presetId: string) => void;
-  /** Deletes the presets that the last `load` could not read. */
+  /** Deletes the presets that the last `loadPresets` could not read. */
   deleteDamagedPresets: () => void;
 }
 
@@ -48,11 +48,11 @@ export function createPresetStore<Item extends Preset>(
     return {
       presets: [],
       damagedCount: 0,
-      async load() {
+      async loadPresets() {
         const initialPresets = get().presets;
         const result = await repository.loadPresets();
         // A preset that was saved or deleted during the reads makes `result` stale.
-        if (get().presets !== initialPresets) return get().load();
+        if (get().presets !== initialPresets) return get().loadPresets();
         damagedIds = result.damagedIds;
         set({ presets: sortByName(result.presets), damagedCount: damagedIds.length });
       },

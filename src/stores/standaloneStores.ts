@@ -23,6 +23,6 @@ export function createStandaloneStores(services: StandaloneServices): Standalone
 
 /** Loads what the first screen needs. The library's `status` reports the result. */
 export async function loadStandaloneStores(stores: StandaloneStores): Promise<void> {
-  await stores.midiStore.getState().load();
-  await stores.libraryStore.getState().load();
+  await stores.midiStore.getState().loadSettings();
+  await stores.libraryStore.getState().loadLibrary();
 }

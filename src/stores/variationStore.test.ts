@@ -182,7 +182,7 @@ describe('Keep variation', () => {
     expect(app.getTrack().mutation.auto.mode).toBe('off');
   });
 
-  it.each(['undo', 'revertTrack'])('is taken back by %s', (action) => {
+  it.each(['undoMutation', 'revertTrack'])('is taken back by %s', (action) => {
     const app = playBars(3);
     app.keepVariation(TRACK_ID);
 

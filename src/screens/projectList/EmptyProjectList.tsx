@@ -18,7 +18,7 @@ interface EmptyProjectListProps {
 
 export function EmptyProjectList({ query, onCreate }: EmptyProjectListProps) {
   const hasFailed = useLibraryStore((state) => state.status === 'failed');
-  const load = useLibraryStore((state) => state.load);
+  const loadLibrary = useLibraryStore((state) => state.loadLibrary);
 
   if (query !== null) {
     return (
@@ -35,7 +35,7 @@ export function EmptyProjectList({ query, onCreate }: EmptyProjectListProps) {
         icon="warning"
         title="Couldn’t load your projects"
         message="Nothing has been changed or deleted."
-        action={<Button label="Try again" onPress={() => void load()} />}
+        action={<Button label="Try again" onPress={() => void loadLibrary()} />}
       />
     );
   }

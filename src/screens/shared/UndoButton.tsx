@@ -6,13 +6,13 @@ const NOTHING_TO_UNDO = 'Nothing to undo. Undo takes back your last mutate or ra
 /** Undoes the last mutation of the pattern in `slot`. */
 export function UndoButton({ slot }: { slot: number }) {
   const canUndo = useCanUndo(slot);
-  const undo = useMutationStore((state) => state.undo);
+  const undoMutation = useMutationStore((state) => state.undoMutation);
   return (
     <GlassButton
       label="Undo"
       icon="undo"
       disabledReason={canUndo ? undefined : NOTHING_TO_UNDO}
-      onPress={undo}
+      onPress={undoMutation}
     />
   );
 }

@@ -55,7 +55,7 @@ export function findModulationDisabledReason(track: Track, meter: Meter): string
 
   if (blockers.length === 0) return 'No target is on. Switch one on under Mutate › Modulation.';
   if (countHits(track.steps, track.length) === 0) return 'This track has no hits yet. Add some.';
-  return blockers.includes('noRoom')
+  return blockers.includes('rangeTooNarrow')
     ? 'No room. Raise the depth or widen the range.'
     : 'No hit can change. Unpin one or try another target.';
 }

@@ -18,7 +18,7 @@ function findHitWarning(track: Track): string | undefined {
 
 function findTargetWarning(track: Track, meter: Meter, target: ModulationTarget) {
   switch (findTargetBlocker(track, target, listBeatPositions(meter, track.length))) {
-    case 'noRoom':
+    case 'rangeTooNarrow':
       return target === 'ratchet'
         ? 'No room. Raise “Ratchets up to” in the Randomizer.'
         : 'No room. Raise the depth or the Randomizer range.';
@@ -32,7 +32,7 @@ function findTargetWarning(track: Track, meter: Meter, target: ModulationTarget)
 function findCcWarning(track: Track, cc: number) {
   const ccLane = findCcLane(track, cc);
   switch (ccLane === undefined ? null : findLaneBlocker(track, ccLane)) {
-    case 'noRoom':
+    case 'rangeTooNarrow':
       return 'No room. Raise the depth or widen the range.';
     case 'noEligibleSteps':
       return findHitWarning(track) ?? 'Its steps are pinned or have no room for a CC lock.';

@@ -38,14 +38,14 @@ export function ShortHeader(props: ShortHeaderProps) {
   const isStandalone = useIsStandalone();
   const isSongOn = useProjectStore((state) => isSongActive(state.project.song));
   const canUndo = useCanUndo(slot);
-  const undo = useMutationStore((state) => state.undo);
+  const undoMutation = useMutationStore((state) => state.undoMutation);
   const selectTrackItem = useSelectTrackItem(slot, panel);
   const controls = fitHeaderControls({ width, isStandalone, isSongOn });
 
   const menuItems = [...toolbarActions, useLayoutAction(), useInstantSwitchAction()];
   if (isGridCovered) menuItems.unshift(selectTrackItem);
   if (canUndo && !controls.hasUndoButton) {
-    menuItems.unshift({ label: 'Undo', icon: 'undo', onSelect: undo });
+    menuItems.unshift({ label: 'Undo', icon: 'undo', onSelect: undoMutation });
   }
 
   return (
