@@ -4,7 +4,7 @@ import type { ClockPosition, PositionSource, Transport } from '@/src/services/ti
 
 interface ClockControls extends Pick<Transport, 'start' | 'stop' | 'setTempo' | 'setQuantum'> {
   /** Makes this the clock that drives playback, proposing the project's `tempo`. */
-  activate: (tempo: number) => void;
+  activateClock: (tempo: number) => void;
 }
 
 export interface ClockSource extends PositionSource {
@@ -18,7 +18,7 @@ export interface ClockSource extends PositionSource {
 function createTransportClock(
   kind: ClockKind,
   transport: Transport,
-  activate: ClockControls['activate'],
+  activateClock: ClockControls['activateClock'],
 ): ClockSource {
   const { getPosition, requestPositionUpdate, onPositionUpdate } = transport;
   const { start, stop, setTempo, setQuantum } = transport;
@@ -27,7 +27,7 @@ function createTransportClock(
     getPosition,
     requestPositionUpdate,
     onPositionUpdate,
-    controls: { activate, start, stop, setTempo, setQuantum },
+    controls: { activateClock, start, stop, setTempo, setQuantum },
     predictJumpTicks: ({ isPlaying }) => (isPlaying ? [] : [0]),
   };
 }

@@ -1,10 +1,15 @@
 import { countElapsedBars, getBarIndex } from '@/src/engine/segment';
-import { getStepTicks, getTicksPerSecond } from '@/src/project/meter';
+import { getStepTicks, getTicksPerSecond, type Meter } from '@/src/project/meter';
+import type { ClockKind } from '@/src/project/options';
+import type { Step, Track } from '@/src/project/trackSchema';
 
 import type { SchedulerState } from './scheduler';
 
-/** What the screens show about playback. It changes at most once per bar or switch. */
+/** What the screens show about playback. It has no field that changes from step to step. */
 export interface PlaybackStatus {
+  /** The clock in use, which is the internal one when the project's choice is unavailable. */
+  clockKind: ClockKind;
+  isFillActive: boolean;
   isPlaying: boolean;
   /** Whether playback has started but waits for Link's next bar or the host's count-in. */
   isWaiting: boolean;
@@ -21,9 +26,15 @@ export interface PlaybackStatus {
   playingRepeatIndex: number;
 }
 
-export function getPlaybackStatus({ clockPosition, position }: SchedulerState): PlaybackStatus {
+export function getPlaybackStatus({
+  input,
+  clockPosition,
+  position,
+}: SchedulerState): PlaybackStatus {
   const { isPlaying, tempo, runId, cursorTick, runStartTick } = clockPosition;
   const idleStatus: PlaybackStatus = {
+    clockKind: input.clock.kind,
+    isFillActive: input.isFillActive,
     isPlaying,
     isWaiting: isPlaying && cursorTick === runStartTick,
     tempo,
@@ -49,6 +60,15 @@ export function getPlaybackStatus({ clockPosition, position }: SchedulerState): 
   };
 }
 
+/** Returns the generation that an auto-mutating `track` of the playing pattern has in this bar. */
+export function getGenerationSteps(state: SchedulerState, track: Track, meter: Meter): Step[] {
+  const { resolveGeneration, seed } = state.input;
+  const { barIndex } = getPlaybackStatus(state);
+  // A new divider waits for the next bar, so this bar still has the segment's.
+  const { clockDivider } = state.position?.segment.pattern ?? meter;
+  return resolveGeneration(track, { ...meter, clockDivider }, seed, barIndex);
+}
+
 /** The linear motion of the playhead from the moment of the call. */
 export interface PlayheadMotion {
   /** Fractional steps since the pattern was entered; a track is at this modulo its length. */
@@ -56,9 +76,9 @@ export interface PlayheadMotion {
   stepsPerSecond: number;
 }
 
-/** Returns `null` while nothing sounds. */
+/** Reads the clock, whose tick is later than that of `state`. Returns `null` if nothing sounds. */
 export function getPlayheadMotion(state: SchedulerState): PlayheadMotion | null {
-  const { tick, tempo, cursorTick, runStartTick } = state.clockPosition;
+  const { tick, tempo, cursorTick, runStartTick } = state.input.clock.getPosition();
   const segment = state.position?.segment;
   if (segment === undefined || segment.isSilent || cursorTick === runStartTick) return null;
   const stepTicks = getStepTicks(segment.pattern.clockDivider);

@@ -7,7 +7,7 @@ import {
 import { renderEvents, type RenderInput } from '@/src/engine/renderEvents';
 import { getNextBarTick } from '@/src/engine/segment';
 import { getTicksPerSecond, TICKS_PER_QUARTER_NOTE } from '@/src/project/meter';
-import type { ClockPosition, EventDispatcher } from '@/src/services/timing';
+import type { ClockPosition, EventBuffer, EventDispatcher } from '@/src/services/timing';
 
 import type { ClockSource } from './clockSource';
 import { followClock, isSameCycle } from './followClock';
@@ -20,16 +20,18 @@ export interface SchedulerInput extends RenderInput {
 }
 
 export interface SchedulerState {
+  input: SchedulerInput;
   clockPosition: ClockPosition;
   /** `null` while stopped. */
   position: PlaybackPosition | null;
 }
 
-export interface Scheduler {
-  /** Applies `input` from the next uncommitted step on. */
-  update: (input: SchedulerInput) => SchedulerState;
-  /** Handles the clock's position update, and refills the buffer if that is due. */
-  advance: () => SchedulerState;
+interface Scheduler {
+  getState: () => SchedulerState;
+  /** Applies `changes` from the next uncommitted step on. */
+  changeInput: (changes: Partial<SchedulerInput>) => void;
+  /** Advances to the clock's position, and refills the buffer if that is due. */
+  syncWithClock: () => void;
 }
 
 function renderAhead(input: RenderInput, position: PlaybackPosition, tempo: number): EventRange {
@@ -41,8 +43,27 @@ function renderAhead(input: RenderInput, position: PlaybackPosition, tempo: numb
   return renderEvents(input, position, { startTick, endTick: startTick + tickCount });
 }
 
+function renderBuffer({ input, clockPosition, position }: SchedulerState): EventBuffer {
+  const { runId, tempo, cycle } = clockPosition;
+  return {
+    runId,
+    currentRange: position && renderAhead(input, position, tempo),
+    jumpRanges: input.clock
+      .predictJumpTicks(clockPosition)
+      .map((tick) => renderAhead(input, locatePosition(input.project, tick, cycle), tempo)),
+  };
+}
+
 function isSameRun(left: ClockPosition, right: ClockPosition): boolean {
   return left.isPlaying && right.isPlaying && left.runId === right.runId;
+}
+
+/** Returns `state` with everything committed that its input has played up to the clock's cursor. */
+function advanceState(state: SchedulerState): SchedulerState {
+  const { input } = state;
+  const clockPosition = input.clock.getPosition();
+  const previous = isSameRun(state.clockPosition, clockPosition) ? state.position : null;
+  return { input, clockPosition, position: followClock(input.project, previous, clockPosition) };
 }
 
 /** Returns the next tick at which the first step, a bar or a segment starts. */
@@ -64,36 +85,26 @@ export function createScheduler(
   dispatcher: EventDispatcher,
   initialInput: SchedulerInput,
 ): Scheduler {
-  let input = initialInput;
-  let state: SchedulerState = { clockPosition: input.clock.getPosition(), position: null };
+  let state = advanceState({
+    input: initialInput,
+    clockPosition: initialInput.clock.getPosition(),
+    position: null,
+  });
   let refillTick = 0;
 
-  function readClock(): SchedulerState {
-    const clockPosition = input.clock.getPosition();
-    const previous = isSameRun(state.clockPosition, clockPosition) ? state.position : null;
-    return { clockPosition, position: followClock(input.project, previous, clockPosition) };
-  }
-
   function replaceBuffer(): void {
-    const { clockPosition, position } = state;
-    const { runId, tempo, cycle } = clockPosition;
-    const currentRange = position && renderAhead(input, position, tempo);
-    const jumpRanges = input.clock
-      .predictJumpTicks(clockPosition)
-      .map((tick) => renderAhead(input, locatePosition(input.project, tick, cycle), tempo));
-    dispatcher.replaceBuffer({ runId, currentRange, jumpRanges });
+    const buffer = renderBuffer(state);
+    dispatcher.replaceBuffer(buffer);
+    const { currentRange } = buffer;
     if (currentRange !== null) {
       refillTick = Math.floor((currentRange.startTick + currentRange.endTick) / 2);
     }
   }
 
   function requestNextUpdate(): void {
-    if (state.position === null) return;
-    const boundaryTick = getNextBoundaryTick(
-      input,
-      state.position,
-      state.clockPosition.runStartTick,
-    );
+    const { input, clockPosition, position } = state;
+    if (position === null) return;
+    const boundaryTick = getNextBoundaryTick(input, position, clockPosition.runStartTick);
     input.clock.requestPositionUpdate(Math.min(boundaryTick, refillTick));
   }
 
@@ -106,22 +117,29 @@ export function createScheduler(
     );
   }
 
+  replaceBuffer();
+  requestNextUpdate();
+
   return {
-    update(nextInput) {
-      const { clockPosition, position } = readClock();
-      input = nextInput;
-      state = { clockPosition, position: followClock(input.project, position, clockPosition) };
+    getState: () => state,
+
+    changeInput(changes) {
+      const { clockPosition, position } = advanceState(state);
+      const input = { ...state.input, ...changes };
+      state = {
+        input,
+        clockPosition,
+        position: followClock(input.project, position, clockPosition),
+      };
       replaceBuffer();
       requestNextUpdate();
-      return state;
     },
 
-    advance() {
+    syncWithClock() {
       const previousClockPosition = state.clockPosition;
-      state = readClock();
+      state = advanceState(state);
       if (!isBufferCurrent(previousClockPosition, state.clockPosition)) replaceBuffer();
       requestNextUpdate();
-      return state;
     },
   };
 }
