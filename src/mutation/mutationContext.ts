@@ -1,5 +1,5 @@
 import type { BeatPosition } from '@/src/project/beatPositions';
-import type { Step } from '@/src/project/trackSchema';
+import type { Step, Track } from '@/src/project/trackSchema';
 
 export interface MutationContext {
   /** The metric position of each step, up to the track's length at least. */
@@ -8,3 +8,6 @@ export interface MutationContext {
   baselineSteps: readonly Step[];
   seed: number;
 }
+
+/** Returns new steps for `track`, and leaves its arguments unchanged. */
+export type Mutator = (track: Track, context: MutationContext) => Step[];

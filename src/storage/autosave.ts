@@ -1,26 +1,26 @@
 const AUTOSAVE_DELAY_MS = 1000;
 
-export interface Autosave {
+interface Autosave {
   /** Saves one second after the last call. */
-  schedule: () => void;
+  scheduleSave: () => void;
   /** Performs a scheduled save now. */
-  flush: () => void;
+  flushSave: () => void;
 }
 
-export function createAutosave(save: () => void): Autosave {
+export function createAutosave(saveDocument: () => void): Autosave {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function flush(): void {
+  function flushSave(): void {
     if (timer === undefined) return;
     clearTimeout(timer);
     timer = undefined;
-    save();
+    saveDocument();
   }
 
-  function schedule(): void {
+  function scheduleSave(): void {
     clearTimeout(timer);
-    timer = setTimeout(flush, AUTOSAVE_DELAY_MS);
+    timer = setTimeout(flushSave, AUTOSAVE_DELAY_MS);
   }
 
-  return { schedule, flush };
+  return { scheduleSave, flushSave };
 }

@@ -51,7 +51,7 @@ export function usePatternPresetStore<Slice>(
   return useStore(useCommonStores().patternPresetStore, selector);
 }
 
-/** The hooks below this one throw in the plugin. */
+/** If this is `false`, `useStandaloneServices`, `useLibraryStore` and `useMidiStore` throw. */
 export function useIsStandalone(): boolean {
   return use(StandaloneStoresContext) !== null;
 }

@@ -63,12 +63,9 @@ export function createLibraryStore(
     const enqueueTask = createTaskQueue();
     let requestedProjectId: string | null = null;
 
-    function getFreeName(name: string, ownProjectId?: string): string {
-      const otherSummaries = get().summaries.filter(({ id }) => id !== ownProjectId);
-      return getUniqueName(
-        name,
-        otherSummaries.map((summary) => summary.name),
-      );
+    function listTakenNames(exceptProjectId?: string): string[] {
+      const otherSummaries = get().summaries.filter(({ id }) => id !== exceptProjectId);
+      return otherSummaries.map(({ name }) => name);
     }
 
     function findOpenProjectState(projectId: string) {
@@ -107,12 +104,12 @@ export function createLibraryStore(
 
     function saveDuplicate(project: Project): void {
       const createdAt = new Date().toISOString();
-      const name = getFreeName(project.name);
+      const name = getUniqueName(project.name, listTakenNames());
       repository.saveProject({ ...project, id: createId(), name, createdAt, updatedAt: createdAt });
     }
 
     function saveName(project: Project, requestedName: string): void {
-      const name = getFreeName(requestedName, project.id);
+      const name = getUniqueName(requestedName, listTakenNames(project.id));
       if (name === '' || name === project.name) return;
       findOpenProjectState(project.id)?.editProject((draft) => (draft.name = name));
       repository.saveProject({ ...project, name, updatedAt: new Date().toISOString() });
@@ -148,8 +145,7 @@ export function createLibraryStore(
       },
 
       createProject() {
-        const takenNames = get().summaries.map(({ name }) => name);
-        const project = createNewProject(services.random, takenNames);
+        const project = createNewProject(services.random, listTakenNames());
         repository.saveProject(project);
         return project.id;
       },

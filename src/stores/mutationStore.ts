@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { mutateModulation } from '@/src/mutation/mutateModulation';
 import { mutateTriggers } from '@/src/mutation/mutateTriggers';
-import type { MutationContext } from '@/src/mutation/mutationContext';
+import type { MutationContext, Mutator } from '@/src/mutation/mutationContext';
 import { deriveSeed } from '@/src/mutation/random';
 import { randomizeKit } from '@/src/mutation/randomizeKit';
 import { countHits } from '@/src/mutation/stepSelection';
@@ -48,6 +48,19 @@ export interface MutationState {
 
 export type MutationStore = StoreApi<MutationState>;
 
+/** Returns `null` if no attempt changes a step. */
+function mutateUntilChanged(
+  mutator: Mutator,
+  track: Track,
+  context: MutationContext,
+): Step[] | null {
+  for (let attemptIndex = 0; attemptIndex < MAX_MUTATION_ATTEMPT_COUNT; attemptIndex++) {
+    const steps = mutator(track, { ...context, seed: deriveSeed(context.seed, attemptIndex) });
+    if (!areStepsEqual(steps, track.steps)) return steps;
+  }
+  return null;
+}
+
 export function createMutationStore(
   projectStore: ProjectStore,
   variationStore: VariationStore,
@@ -80,22 +93,17 @@ export function createMutationStore(
       commitVersions(locateTrack(trackId).pattern, new Map([[trackId, { steps, baselineSteps }]]));
     }
 
-    function applyMutation(
-      trackId: string,
-      mutate: (track: Track, context: MutationContext) => Step[],
-    ): boolean {
+    function applyMutation(trackId: string, mutator: Mutator): boolean {
       const { pattern, track } = locateTrack(trackId);
-      const positions = listBeatPositions(pattern, track.length);
       const baselineSteps = getBaseline(track);
-      const seed = createSeed();
-      for (let attempt = 0; attempt < MAX_MUTATION_ATTEMPT_COUNT; attempt++) {
-        const steps = mutate(track, { positions, baselineSteps, seed: deriveSeed(seed, attempt) });
-        if (!areStepsEqual(steps, track.steps)) {
-          commitTrack(trackId, steps, baselineSteps);
-          return true;
-        }
-      }
-      return false;
+      const steps = mutateUntilChanged(mutator, track, {
+        positions: listBeatPositions(pattern, track.length),
+        baselineSteps,
+        seed: createSeed(),
+      });
+      if (steps === null) return false;
+      commitTrack(trackId, steps, baselineSteps);
+      return true;
     }
 
     return {
@@ -142,10 +150,10 @@ export function createMutationStore(
 
       undoMutation() {
         const { undoRecord } = get();
+        if (undoRecord === null) return;
         const { patterns } = projectStore.getState().project;
-        const pattern = patterns.find(({ id }) => id === undoRecord?.patternId);
-        if (undoRecord !== null && pattern !== undefined)
-          commitVersions(pattern, undoRecord.versions);
+        const pattern = patterns.find(({ id }) => id === undoRecord.patternId);
+        if (pattern !== undefined) commitVersions(pattern, undoRecord.versions);
         set({ undoRecord: null });
       },
 

@@ -7,6 +7,7 @@ import type { PluginServices } from '@/src/services/services';
 
 import { createCommonStores, type CommonStores } from './commonStores';
 import { createNewProject } from './newProject';
+import { subscribeToEdits } from './projectStore';
 import { createProjectStores, type ProjectStores } from './projectStores';
 
 /** The project in the host's document, or the reason that it cannot be opened. */
@@ -31,19 +32,20 @@ export function createPluginStores(services: PluginServices): PluginStores {
   const commonStores = createCommonStores(services);
   const clock = createHostClock(services.hostClock);
 
+  function writeProject(project: Project): void {
+    hostDocument.writeState(JSON.stringify(project));
+  }
+
   function openProject(project: Project): DocumentContent {
     const projectStores = createProjectStores(project, commonStores, () => clock);
     // The host can save at any moment, so there is no autosave delay.
-    projectStores.projectStore.subscribe((state, previous) => {
-      if (state.editCount !== previous.editCount)
-        hostDocument.writeState(JSON.stringify(state.project));
-    });
+    subscribeToEdits(projectStores.projectStore, writeProject);
     return { projectStores, fault: null };
   }
 
   function openNewProject(): DocumentContent {
     const project: Project = { ...createNewProject(random, []), clockSource: 'host' };
-    hostDocument.writeState(JSON.stringify(project));
+    writeProject(project);
     return openProject(project);
   }
 

@@ -5,6 +5,7 @@ import type { IdFactory } from '@/src/project/defaults';
 import { findTrackLocation, getPattern } from '@/src/project/lookup';
 import type { Pattern, Project } from '@/src/project/projectSchema';
 import type { Track } from '@/src/project/trackSchema';
+import type { Unsubscribe } from '@/src/services/subscription';
 
 type ProjectRecipe = (draft: Project, createId: IdFactory) => void;
 
@@ -22,6 +23,16 @@ export interface ProjectState {
 }
 
 export type ProjectStore = StoreApi<ProjectState>;
+
+/** Calls `listener` after each user edit, and not after `syncProject`. */
+export function subscribeToEdits(
+  projectStore: ProjectStore,
+  listener: (project: Project) => void,
+): Unsubscribe {
+  return projectStore.subscribe((state, previous) => {
+    if (state.editCount !== previous.editCount) listener(state.project);
+  });
+}
 
 export function createProjectStore(initialProject: Project, createId: IdFactory): ProjectStore {
   return createStore((set, get) => {

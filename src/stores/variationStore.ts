@@ -3,10 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { getGenerationIndex, isAutoMutating } from '@/src/mutation/generations';
-import type { Pattern } from '@/src/project/projectSchema';
+import type { Pattern, Project } from '@/src/project/projectSchema';
 import type { Step, Track } from '@/src/project/trackSchema';
 
-import type { PlaybackStore } from './playbackStore';
+import type { PlaybackState, PlaybackStore } from './playbackStore';
 import type { ProjectStore } from './projectStore';
 
 export const MAX_SNAPSHOT_COUNT = 4;
@@ -18,7 +18,7 @@ export interface GenerationSnapshot {
 
 /** The recent history of one auto-mutating track. */
 export interface Variation {
-  /** Oldest first. The list stands still while a snapshot is held, and survives Stop. */
+  /** Oldest first. The list gains no entry while a snapshot is held, and Stop keeps it. */
   snapshots: GenerationSnapshot[];
   heldSnapshotId: string | null;
   /** Whether the track's pattern is playing. */
@@ -62,6 +62,43 @@ function collectHeldSteps(variations: Record<string, Variation>): Record<string,
   return heldSteps;
 }
 
+/** Adds the track's current generation to `previous`, or returns `previous` if nothing changed. */
+function advanceVariation(
+  previous: Variation | undefined,
+  track: Track,
+  pattern: Pattern,
+  { playingSlot, runId, barIndex, getGenerationSteps }: PlaybackState,
+): Variation | undefined {
+  const isSounding = pattern.slot === playingSlot;
+  if (!isSounding || findHeldSnapshot(previous) !== undefined) {
+    if (previous === undefined || previous.isSounding === isSounding) return previous;
+    return { ...previous, isSounding };
+  }
+
+  const id = `${runId}:${getGenerationIndex(track, barIndex)}`;
+  const snapshot = { id, steps: getGenerationSteps(track, pattern) };
+  if (previous?.isSounding && shallow(previous.snapshots.at(-1), snapshot)) return previous;
+  const earlierSnapshots = previous?.snapshots.filter((earlier) => earlier.id !== id) ?? [];
+  const snapshots = [...earlierSnapshots, snapshot].slice(-MAX_SNAPSHOT_COUNT);
+  return { snapshots, heldSnapshotId: null, isSounding };
+}
+
+/** Advances the variation of every auto-mutating track, and drops those of all other tracks. */
+function advanceVariations(
+  previousVariations: Record<string, Variation>,
+  project: Project,
+  playback: PlaybackState,
+): Record<string, Variation> {
+  const variations: Record<string, Variation> = {};
+  for (const pattern of project.patterns) {
+    for (const track of pattern.tracks.filter(isAutoMutating)) {
+      const variation = advanceVariation(previousVariations[track.id], track, pattern, playback);
+      if (variation !== undefined) variations[track.id] = variation;
+    }
+  }
+  return variations;
+}
+
 export function createVariationStore(
   projectStore: ProjectStore,
   playbackStore: PlaybackStore,
@@ -87,33 +124,12 @@ export function createVariationStore(
       editVariation(trackId, ({ snapshots }) => snapshots.forEach(({ steps }) => recipe(steps))),
   }));
 
-  function advanceVariation(track: Track, pattern: Pattern): Variation | undefined {
-    const { playingSlot, runId, barIndex, getGenerationSteps } = playbackStore.getState();
-    const previous = store.getState().variations[track.id];
-    const isSounding = pattern.slot === playingSlot;
-    if (!isSounding || findHeldSnapshot(previous) !== undefined) {
-      if (previous === undefined || previous.isSounding === isSounding) return previous;
-      return { ...previous, isSounding };
-    }
-
-    const id = `${runId}:${getGenerationIndex(track, barIndex)}`;
-    const snapshot = { id, steps: getGenerationSteps(track, pattern) };
-    if (previous?.isSounding && shallow(previous.snapshots.at(-1), snapshot)) return previous;
-    const earlierSnapshots = previous?.snapshots.filter((earlier) => earlier.id !== id) ?? [];
-    const snapshots = [...earlierSnapshots, snapshot].slice(-MAX_SNAPSHOT_COUNT);
-    return { snapshots, heldSnapshotId: null, isSounding };
-  }
-
   // The playback store publishes after every bar line and after every project change.
   playbackStore.subscribe(() => {
-    const variations: Record<string, Variation> = {};
-    for (const pattern of projectStore.getState().project.patterns) {
-      for (const track of pattern.tracks.filter(isAutoMutating)) {
-        const variation = advanceVariation(track, pattern);
-        if (variation !== undefined) variations[track.id] = variation;
-      }
-    }
-    if (!shallow(variations, store.getState().variations)) store.setState({ variations });
+    const previousVariations = store.getState().variations;
+    const { project } = projectStore.getState();
+    const variations = advanceVariations(previousVariations, project, playbackStore.getState());
+    if (!shallow(variations, previousVariations)) store.setState({ variations });
   });
 
   store.subscribe((state, previousState) => {
