@@ -50,8 +50,9 @@ export class FakeDispatcher {
     this.commitSteps(Math.max(this.cursorTick, oldestTick), endTick);
     const dueEvents = this.queuedEvents.filter(({ tick }) => tick < endTick);
     this.queuedEvents = this.queuedEvents.filter(({ tick }) => tick >= endTick);
-    for (const event of dueEvents.sort((left, right) => left.tick - right.tick))
+    for (const event of dueEvents.sort((left, right) => left.tick - right.tick)) {
       this.sendEvent(event);
+    }
     this.releaseNotes((note) => getReleaseTick(note) < endTick, getReleaseTick);
   }
 

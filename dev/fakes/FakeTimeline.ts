@@ -8,7 +8,7 @@ export class FakeTimeline {
   private anchorTick = 0;
   private anchorTimeNs = 0;
 
-  anchor(tick: number, timeNs: number): void {
+  setAnchor(tick: number, timeNs: number): void {
     this.anchorTick = tick;
     this.anchorTimeNs = timeNs;
   }

@@ -98,13 +98,13 @@ export function createFakeCore(): SimulatedCore {
     start() {
       stop();
       runStartNs = nowNs + LOOK_AHEAD_NS;
-      timeline.anchor(0, runStartNs);
+      timeline.setAnchor(0, runStartNs);
       dispatcher.beginRun();
       isPlaying = true;
     },
     stop,
     setTempo(tempo) {
-      timeline.anchor(getHorizonTick(), timeline.getTimeNs(getHorizonTick()));
+      timeline.setAnchor(getHorizonTick(), timeline.getTimeNs(getHorizonTick()));
       timeline.tempo = tempo;
     },
     // The fake has no Link peers, and without them both timelines behave alike.

@@ -7,9 +7,9 @@ export interface MemoryStorage extends KeyValueStorage {
 }
 
 export function createMemoryStorage(values = new Map<string, string>()): MemoryStorage {
-  function attemptWrite(write: () => void): Promise<void> {
+  function attemptWrite(applyWrite: () => void): Promise<void> {
     if (storage.isFailing) return Promise.reject(new Error('write failed: isFailing is true'));
-    write();
+    applyWrite();
     return Promise.resolve();
   }
 

@@ -17,7 +17,11 @@ export function evaluateCondition(
       return isFillActive;
     case 'notFill':
       return !isFillActive;
-    default:
-      return loopIndex % Number(condition[2]) === Number(condition[0]) - 1;
+    default: {
+      // "A:B" passes on loop A of every B loops. Both are single digits.
+      const loopNumber = Number(condition[0]);
+      const loopCount = Number(condition[2]);
+      return loopIndex % loopCount === loopNumber - 1;
+    }
   }
 }

@@ -53,18 +53,19 @@ function renderSegment(
   const stepTicks = getStepTicks(clockDivider);
   const applySwing = createSwingFunction(grid);
   const voices = createVoices(pattern, segment, project.activeMapping, seed);
-  const firstStep = Math.ceil((range.startTick - originTick) / stepTicks);
-  const endStep = Math.ceil((range.endTick - originTick) / stepTicks);
+  const firstStepIndex = Math.ceil((range.startTick - originTick) / stepTicks);
+  const endStepIndex = Math.ceil((range.endTick - originTick) / stepTicks);
 
-  for (let elapsedStepCount = firstStep; elapsedStepCount < endStep; elapsedStepCount++) {
+  for (let elapsedStepCount = firstStepIndex; elapsedStepCount < endStepIndex; elapsedStepCount++) {
     const offsetTicks = elapsedStepCount * stepTicks;
     const stepStartTick = originTick + offsetTicks;
     if (events.length + MAX_STEP_EVENT_COUNT > MAX_RANGE_EVENT_COUNT) return stepStartTick;
 
-    if (elapsedStepCount === firstStep || elapsedStepCount % stepCount === 0) {
+    if (elapsedStepCount === firstStepIndex || elapsedStepCount % stepCount === 0) {
       const barIndex = getBarIndex(segment, stepStartTick);
-      for (const voice of voices)
+      for (const voice of voices) {
         voice.steps = getSoundingSteps(input, voice.track, grid, barIndex);
+      }
     }
 
     const swungOffsetTicks = applySwing(offsetTicks);

@@ -8,7 +8,7 @@ import type { Mapping } from '@/src/project/projectSchema';
 const MAX_FILE_BYTE_COUNT = 1_000_000;
 const MAX_QUOTED_VALUE_LENGTH = 20;
 
-/** Control characters and no-break spaces, which would keep a label from matching a track's name. */
+/** Control characters and no-break spaces, which keep a label from matching a track's name. */
 const INVISIBLE_CHARACTERS = /[\p{Cc}\u00A0]+/gu;
 
 export const INVALID_FILE_MESSAGE = 'File is not a valid mapping preset';

@@ -26,13 +26,13 @@ const REMOVAL_WEIGHTS: Record<MetricLevel, number> = {
 /** Multiplies the weight of a rest whose offset within the beat the track plays in another beat. */
 const REPEATED_OFFSET_FACTOR = 2;
 
-/** Multiplies the weight of a rest next to a hit, so that new hits fill gaps rather than cluster. */
+/** Multiplies the weight of a rest next to a hit, so that new hits do not cluster. */
 const ADJACENT_HIT_FACTOR = 0.5;
 
 /** Multiplies the weight of a flip in the last quarter of the loop. */
 const LOOP_END_FACTOR = 2;
 
-/** The weight of restoring a hit that the baseline has on a beat, so that the pulse returns soon. */
+/** The weight of restoring a hit that the baseline has on a beat, so that the pulse returns. */
 const MISSING_BEAT_WEIGHT = 50;
 
 /** The rests and hits that may flip, each list in the order in which they are chosen. */

@@ -1,4 +1,5 @@
 import { listBeatPositions, type BeatPosition } from '@/src/project/beatPositions';
+import { getElement } from '@/src/project/getElement';
 import type { Meter } from '@/src/project/meter';
 import type { Step, Track } from '@/src/project/trackSchema';
 
@@ -51,7 +52,7 @@ function createGenerationSequence(
     const seed = deriveSeed(sequenceSeed, generationIndex);
     const steps = mutateGeneration(parent, { positions, baselineSteps: track.steps, seed });
     if (stepsByGeneration.size >= MAX_CACHED_GENERATION_COUNT) {
-      const [oldestIndex = generationIndex] = stepsByGeneration.keys();
+      const oldestIndex = getElement([...stepsByGeneration.keys()], 0);
       stepsByGeneration.delete(oldestIndex);
     }
     stepsByGeneration.set(generationIndex, steps);

@@ -19,7 +19,7 @@ function createLoopCurve(seed: number): (loopFraction: number) => number {
     SECOND_HARMONIC_AMPLITUDE * Math.sin(2 * Math.PI * (2 * loopFraction + harmonicPhase));
 }
 
-/** Returns the steps that lock `cc` or, if the track has none, the hits with room for a lock. */
+/** Returns the steps that lock `cc` or, if the track has none, the hits below the lock limit. */
 export function listLaneIndices(track: Track, cc: number): number[] {
   const hasLock = (step: Step) => findCcLock(step, cc) !== undefined;
   const acceptsLock = (step: Step) => step.on && step.ccLocks.length < MAX_CC_LOCK_COUNT;

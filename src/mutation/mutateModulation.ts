@@ -32,8 +32,9 @@ export function findTargetBlocker(
   target: ModulationTarget,
   positions: readonly BeatPosition[],
 ): ModulationBlocker | null {
-  if (!TARGET_RULES[target].canMoveValue(track, track.mutation.targets[target].depth))
+  if (!TARGET_RULES[target].canMoveValue(track, track.mutation.targets[target].depth)) {
     return 'rangeTooNarrow';
+  }
   return listTargetIndices(track, target, positions).length === 0 ? 'noEligibleSteps' : null;
 }
 

@@ -42,7 +42,7 @@ describe('randomizeKit', () => {
     expect(formatTriggers(closedHat)).toBe('xx.xxx.xxx.xxx.x');
   });
 
-  it('reaches a closed hat density that leaves no room for the open hat', () => {
+  it('reaches a closed hat density that includes the open hat’s steps', () => {
     const [closedHat] = randomizeTracks([
       { mappingSlot: 2, randomizer: { density: 100 } },
       { mappingSlot: 3 },

@@ -1,5 +1,6 @@
-import { createTrack, DEFAULT_CHANNEL, type IdFactory } from './defaults';
+import { createTrack, type IdFactory } from './defaults';
 import { DEFAULT_DENSITIES, getDrumRole } from './drumRole';
+import { getElement } from './getElement';
 import { MAX_TRACK_COUNT } from './limits';
 import { getPattern, getTrackLocation } from './lookup';
 import type { Mapping, Project } from './projectSchema';
@@ -26,7 +27,7 @@ export function addTrack(project: Project, slot: number, createId: IdFactory): v
       id: createId(),
       mapping,
       mappingSlot: mapping === null ? tracks.length : getFirstUnusedMappingSlot(tracks),
-      channel: tracks.at(-1)?.channel ?? DEFAULT_CHANNEL,
+      channel: getElement(tracks, tracks.length - 1).channel,
       length: stepCount,
     }),
   );

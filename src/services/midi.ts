@@ -22,7 +22,7 @@ export interface LoggedMessage extends MidiMessage {
   timeSeconds: number;
 }
 
-/** The core's log of the latest messages. JavaScript pays for it only when reading. */
+/** The core's log of the latest messages. Logging runs no JavaScript. */
 export interface MidiMonitor {
   /** Returns, oldest first, the logged messages that follow `afterSequenceNumber`. */
   readMessages: (direction: MessageDirection, afterSequenceNumber: number) => LoggedMessage[];

@@ -25,27 +25,27 @@ describe('reads', () => {
     const { disk, storage } = createBuffer({ key: 'old' });
     disk.isFailing = true;
 
-    storage.write('key', 'new');
-    await storage.flush();
+    storage.writeValue('key', 'new');
+    await storage.flushWrites();
 
-    expect(await storage.read('key')).toBe('new');
+    expect(await storage.readValue('key')).toBe('new');
   });
 
   it('returns null for a removal that has not reached the disk', async () => {
     const { disk, storage } = createBuffer({ key: 'old' });
     disk.isFailing = true;
 
-    storage.remove('key');
+    storage.removeValue('key');
 
-    expect(await storage.read('key')).toBeNull();
+    expect(await storage.readValue('key')).toBeNull();
   });
 
   it('lists the keys with a prefix as the pending writes leave them', async () => {
     const { disk, storage } = createBuffer({ 'a:1': '', 'a:2': '', 'b:1': '' });
     disk.isFailing = true;
 
-    storage.remove('a:1');
-    storage.write('a:3', '');
+    storage.removeValue('a:1');
+    storage.writeValue('a:3', '');
 
     expect((await storage.listKeys('a:')).sort()).toEqual(['a:2', 'a:3']);
   });
@@ -53,7 +53,7 @@ describe('reads', () => {
   it('omits a key whose removal completes during the listing', async () => {
     const { disk, storage } = createBuffer({ 'a:1': '' });
     delayReads(disk, 100);
-    storage.remove('a:1');
+    storage.removeValue('a:1');
 
     const keys = storage.listKeys('a:');
     await jest.advanceTimersByTimeAsync(100);
@@ -66,10 +66,10 @@ describe('slow writes', () => {
   it('starts no write while another is in progress', async () => {
     const { disk, storage } = createBuffer();
     delayWrites(disk, 100);
-    storage.write('key', 'first');
+    storage.writeValue('key', 'first');
     await flushPromises();
 
-    storage.write('key', 'second');
+    storage.writeValue('key', 'second');
     await jest.advanceTimersByTimeAsync(99);
 
     expect(disk.setItem.mock.calls).toEqual([['key', 'first']]);
@@ -78,11 +78,11 @@ describe('slow writes', () => {
   it('writes only the latest of the values that waited', async () => {
     const { disk, storage } = createBuffer();
     delayWrites(disk, 100);
-    storage.write('key', 'first');
+    storage.writeValue('key', 'first');
     await flushPromises();
 
-    storage.write('key', 'second');
-    storage.write('key', 'third');
+    storage.writeValue('key', 'second');
+    storage.writeValue('key', 'third');
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(disk.setItem.mock.calls.map(([, value]) => value)).toEqual(['first', 'third']);
@@ -91,10 +91,10 @@ describe('slow writes', () => {
   it('applies a removal after the write in progress', async () => {
     const { disk, storage } = createBuffer();
     delayWrites(disk, 100);
-    storage.write('key', 'value');
+    storage.writeValue('key', 'value');
     await flushPromises();
 
-    storage.remove('key');
+    storage.removeValue('key');
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(disk.values.has('key')).toBe(false);
@@ -105,7 +105,7 @@ describe('failed writes', () => {
   it('retries without a further write', async () => {
     const { disk, storage } = createBuffer();
     disk.isFailing = true;
-    storage.write('key', 'value');
+    storage.writeValue('key', 'value');
     await flushPromises();
 
     disk.isFailing = false;
@@ -117,11 +117,11 @@ describe('failed writes', () => {
   it('retries on the next write to any key', async () => {
     const { disk, storage } = createBuffer();
     disk.isFailing = true;
-    storage.write('key', 'value');
+    storage.writeValue('key', 'value');
     await flushPromises();
 
     disk.isFailing = false;
-    storage.write('other', '');
+    storage.writeValue('other', '');
     await flushPromises();
 
     expect(disk.values.get('key')).toBe('value');
@@ -130,11 +130,11 @@ describe('failed writes', () => {
   it('never retries a value that a later write replaced', async () => {
     const { disk, storage } = createBuffer();
     disk.isFailing = true;
-    storage.write('key', 'old');
+    storage.writeValue('key', 'old');
     await flushPromises();
 
     disk.isFailing = false;
-    storage.write('key', 'new');
+    storage.writeValue('key', 'new');
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(disk.values.get('key')).toBe('new');
@@ -144,8 +144,8 @@ describe('failed writes', () => {
     const { disk, storage } = createBuffer();
     jest.spyOn(disk, 'setItem').mockRejectedValueOnce(new Error('value is too large'));
 
-    storage.write('large', '');
-    storage.write('small', '');
+    storage.writeValue('large', '');
+    storage.writeValue('small', '');
     await flushPromises();
 
     expect(disk.values.has('small')).toBe(true);
@@ -155,7 +155,7 @@ describe('failed writes', () => {
     const { disk, storage, onWriteError } = createBuffer();
     disk.isFailing = true;
 
-    storage.write('key', 'value');
+    storage.writeValue('key', 'value');
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(onWriteError).toHaveBeenCalledTimes(1);
@@ -164,10 +164,10 @@ describe('failed writes', () => {
   it('reports the failure of a later write again', async () => {
     const { disk, storage, onWriteError } = createBuffer();
     disk.isFailing = true;
-    storage.write('key', 'first');
+    storage.writeValue('key', 'first');
     await flushPromises();
 
-    storage.write('key', 'second');
+    storage.writeValue('key', 'second');
     await flushPromises();
 
     expect(onWriteError).toHaveBeenCalledTimes(2);
@@ -178,9 +178,9 @@ describe('failed writes', () => {
     disk.isFailing = true;
     delayWrites(disk, 100);
 
-    storage.write('key', 'first');
-    storage.write('key', 'second');
-    storage.write('key', 'third');
+    storage.writeValue('key', 'first');
+    storage.writeValue('key', 'second');
+    storage.writeValue('key', 'third');
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(disk.setItem).toHaveBeenCalledTimes(1);
@@ -189,11 +189,11 @@ describe('failed writes', () => {
   it('leaves no timer once every write has succeeded', async () => {
     const { disk, storage } = createBuffer();
     disk.isFailing = true;
-    storage.write('key', 'value');
-    await storage.flush();
+    storage.writeValue('key', 'value');
+    await storage.flushWrites();
 
     disk.isFailing = false;
-    await storage.flush();
+    await storage.flushWrites();
 
     expect(jest.getTimerCount()).toBe(0);
   });

@@ -9,12 +9,12 @@ const RETRY_DELAY_MS = 5000;
  * that fails stays readable and is retried until it succeeds or a later one replaces it.
  */
 export interface BufferedStorage {
-  read: (key: string) => Promise<string | null>;
+  readValue: (key: string) => Promise<string | null>;
   listKeys: (prefix: string) => Promise<string[]>;
-  write: (key: string, value: string) => void;
-  remove: (key: string) => void;
+  writeValue: (key: string, value: string) => void;
+  removeValue: (key: string) => void;
   /** Attempts every pending write, and resolves when each has succeeded or failed. */
-  flush: () => Promise<void>;
+  flushWrites: () => Promise<void>;
 }
 
 /** `null` removes the key. */
@@ -43,10 +43,10 @@ export function createBufferedStorage(
         isErrorReported = true;
       }
     }
-    if (pendingValues.size > 0) retryTimer = setTimeout(() => void flush(), RETRY_DELAY_MS);
+    if (pendingValues.size > 0) retryTimer = setTimeout(() => void flushWrites(), RETRY_DELAY_MS);
   }
 
-  function flush(): Promise<void> {
+  function flushWrites(): Promise<void> {
     queuedFlush ??= enqueueTask(writePendingValues);
     return queuedFlush;
   }
@@ -54,11 +54,11 @@ export function createBufferedStorage(
   function enqueueValue(key: string, value: PendingValue): void {
     pendingValues.set(key, value);
     isErrorReported = false;
-    void flush();
+    void flushWrites();
   }
 
   return {
-    async read(key) {
+    async readValue(key) {
       const pendingValue = pendingValues.get(key);
       return pendingValue === undefined ? storage.getItem(key) : pendingValue;
     },
@@ -72,8 +72,8 @@ export function createBufferedStorage(
       return [...keys].filter((key) => key.startsWith(prefix) && latestValues.get(key) !== null);
     },
 
-    write: enqueueValue,
-    remove: (key) => enqueueValue(key, null),
-    flush,
+    writeValue: enqueueValue,
+    removeValue: (key) => enqueueValue(key, null),
+    flushWrites,
   };
 }

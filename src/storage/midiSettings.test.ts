@@ -16,7 +16,7 @@ it('loads the settings of an earlier launch', async () => {
   const values = new Map();
   const storage = createBuffer(values);
   saveMidiSettings(storage, { ...DEFAULT_MIDI_SETTINGS, selectedOutputIds: ['1', '2'] });
-  await storage.flush();
+  await storage.flushWrites();
 
   const settings = await loadMidiSettings(createBuffer(values));
 

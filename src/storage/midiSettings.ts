@@ -28,5 +28,5 @@ export async function loadMidiSettings(storage: BufferedStorage): Promise<MidiSe
 }
 
 export function saveMidiSettings(storage: BufferedStorage, settings: MidiSettings): void {
-  storage.write(MIDI_SETTINGS_KEY, JSON.stringify(midiSettingsSchema.parse(settings)));
+  storage.writeValue(MIDI_SETTINGS_KEY, JSON.stringify(midiSettingsSchema.parse(settings)));
 }

@@ -32,7 +32,7 @@ function createPresetRepository<Item extends Preset>(
 
   async function readPreset(id: string): Promise<Item | null> {
     const preset = await readDocument(storage, keyPrefix + id, documentSchema);
-    // The key is the identity: saving or deleting must not affect a preset whose id this one repeats.
+    // The key is the identity: a write must not affect a preset whose id this document repeats.
     return preset && { ...preset, id };
   }
 
@@ -49,10 +49,10 @@ function createPresetRepository<Item extends Preset>(
 
     savePreset(preset) {
       const document = { version: PRESET_FORMAT_VERSION, ...preset };
-      storage.write(keyPrefix + preset.id, JSON.stringify(document));
+      storage.writeValue(keyPrefix + preset.id, JSON.stringify(document));
     },
 
-    deletePreset: (presetId) => storage.remove(keyPrefix + presetId),
+    deletePreset: (presetId) => storage.removeValue(keyPrefix + presetId),
   };
 }
 

@@ -46,14 +46,14 @@ export function createProjectRepository(
 
   function saveIndex(): void {
     const summaries = sortSummaries(summariesById.values());
-    storage.write(PROJECT_INDEX_KEY, JSON.stringify(summaries));
+    storage.writeValue(PROJECT_INDEX_KEY, JSON.stringify(summaries));
     indexWriteCount++;
     onIndexChange(summaries);
   }
 
   async function readProject(projectId: string): Promise<ProjectParseResult> {
     try {
-      const result = parseProject((await storage.read(getProjectKey(projectId))) ?? '');
+      const result = parseProject((await storage.readValue(getProjectKey(projectId))) ?? '');
       // The key is the identity: saving must not overwrite a project whose id this one repeats.
       return result.success ? { ...result, project: { ...result.project, id: projectId } } : result;
     } catch (error) {
@@ -120,13 +120,13 @@ export function createProjectRepository(
     },
 
     saveProject(project) {
-      storage.write(getProjectKey(project.id), JSON.stringify(project));
+      storage.writeValue(getProjectKey(project.id), JSON.stringify(project));
       summariesById.set(project.id, summarizeProject(project));
       saveIndex();
     },
 
     deleteProject(projectId) {
-      storage.remove(getProjectKey(projectId));
+      storage.removeValue(getProjectKey(projectId));
       summariesById.delete(projectId);
       saveIndex();
     },

@@ -9,7 +9,7 @@ export async function readDocument<Document>(
   schema: z.ZodType<Document>,
 ): Promise<Document | null> {
   try {
-    const json = await storage.read(key);
+    const json = await storage.readValue(key);
     return json === null ? null : schema.parse(JSON.parse(json));
   } catch {
     return null;

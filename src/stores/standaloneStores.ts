@@ -12,7 +12,7 @@ export interface StandaloneStores extends CommonStores {
 
 export function createStandaloneStores(services: StandaloneServices): StandaloneStores {
   const commonStores = createCommonStores(services);
-  services.lifecycle.onBackground(() => void commonStores.storage.flush());
+  services.lifecycle.onBackground(() => void commonStores.storage.flushWrites());
   return {
     ...commonStores,
     services,

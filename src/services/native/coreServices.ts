@@ -1,7 +1,12 @@
 import type { CoreBridge, Subscription, TransportBridge } from '@/modules/midi/src/coreBridge';
 import { createStatusByte, NOTE_ON } from '@/src/project/midiStatus';
 
-import { MONITOR_CAPACITY, type MidiInput } from '../midi';
+import {
+  MONITOR_CAPACITY,
+  type LoggedMessage,
+  type MessageDirection,
+  type MidiInput,
+} from '../midi';
 import type { CommonServices } from '../services';
 import type { Unsubscribe } from '../subscription';
 import type { PositionSource, Transport } from '../timing';
@@ -15,16 +20,25 @@ export function createUnsubscribe(subscription: Subscription): Unsubscribe {
   return () => subscription.remove();
 }
 
+/** Returns, oldest first, the latest `maxCount` messages that follow `afterSequenceNumber`. */
+function readLog(
+  bridge: CoreBridge,
+  direction: MessageDirection,
+  afterSequenceNumber: number,
+  maxCount: number,
+): LoggedMessage[] {
+  return decodeMessages(bridge.readMessages(direction === 'sent', afterSequenceNumber, maxCount));
+}
+
 /** Reads input from the core's log in batches, so that a burst costs one event. */
 function createMidiInput(bridge: CoreBridge): MidiInput {
   return {
     onMessage(listener) {
-      const [latestMessage] = decodeMessages(bridge.readMessages(false, 0, 1));
+      const [latestMessage] = readLog(bridge, 'received', 0, 1);
       let sequenceNumber = latestMessage?.sequenceNumber ?? 0;
 
       function deliverMessages(): void {
-        const values = bridge.readMessages(false, sequenceNumber, MAX_INPUT_BATCH_SIZE);
-        for (const message of decodeMessages(values)) {
+        for (const message of readLog(bridge, 'received', sequenceNumber, MAX_INPUT_BATCH_SIZE)) {
           sequenceNumber = message.sequenceNumber;
           listener(message);
         }
@@ -49,9 +63,7 @@ export function createCoreServices(
     midiInput: createMidiInput(bridge),
     midiMonitor: {
       readMessages: (direction, afterSequenceNumber) =>
-        decodeMessages(
-          bridge.readMessages(direction === 'sent', afterSequenceNumber, MONITOR_CAPACITY),
-        ),
+        readLog(bridge, direction, afterSequenceNumber, MONITOR_CAPACITY),
     },
   };
 }
@@ -65,13 +77,16 @@ export function createPositionSource(bridge: CoreBridge): PositionSource {
   };
 }
 
-export function createTransport(coreBridge: CoreBridge, bridge: TransportBridge): Transport {
+export function createTransport(
+  coreBridge: CoreBridge,
+  transportBridge: TransportBridge,
+): Transport {
   return {
     ...createPositionSource(coreBridge),
-    start: () => bridge.start(),
-    stop: () => bridge.stop(),
-    setTempo: (tempo) => bridge.setTempo(tempo),
-    setQuantum: (quarterNoteCount) => bridge.setQuantum(quarterNoteCount),
-    selectTimeline: (timeline) => bridge.setLinkSelected(timeline === 'link'),
+    start: () => transportBridge.start(),
+    stop: () => transportBridge.stop(),
+    setTempo: (tempo) => transportBridge.setTempo(tempo),
+    setQuantum: (quarterNoteCount) => transportBridge.setQuantum(quarterNoteCount),
+    selectTimeline: (timeline) => transportBridge.setLinkSelected(timeline === 'link'),
   };
 }

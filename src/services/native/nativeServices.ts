@@ -37,7 +37,7 @@ function createLinkService(nativeModule: StandaloneModule): LinkService {
   };
 }
 
-/** Creates the standalone app's services. It is asynchronous because CoreMIDI needs the main thread. */
+/** Creates the standalone app's services, asynchronously because CoreMIDI needs the main thread. */
 export async function createNativeServices(): Promise<StandaloneServices> {
   const nativeModule = getStandaloneModule();
   const coreBridge = createCoreBridge(await nativeModule.createCore());
