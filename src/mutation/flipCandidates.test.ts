@@ -8,11 +8,13 @@ function sampleStyle(style, hits, context = {}) {
 }
 
 describe('the choice of steps to flip', () => {
-  it('removes sixteenths before eighths, and eighths before beats', () => {
+  it.each([
+    ['a sixteenth before an eighth', 9, 10],
+    ['an eighth before a beat', 10, 8],
+  ])('removes %s', (_description, weakerIndex, strongerIndex) => {
     const samples = sampleStyle('thin', 'xxxxxxxxxxxxxxxx');
 
-    expect(getHitPercent(samples, 9)).toBeLessThan(getHitPercent(samples, 10));
-    expect(getHitPercent(samples, 10)).toBeLessThan(getHitPercent(samples, 8));
+    expect(getHitPercent(samples, weakerIndex)).toBeLessThan(getHitPercent(samples, strongerIndex));
   });
 
   it('shifts an off-beat hit rather than one on a beat', () => {

@@ -53,18 +53,21 @@ describe('a generation', () => {
 
   it.each([1, 2, 8, 1_000_000])(
     'of Vary is one mutation from the stored steps in bar %i',
-    (bar) => {
+    (barIndex) => {
       const track = buildAutoTrack({ mode: 'vary' });
 
-      expect(countFlips(resolveBar(track, bar), track.steps)).toBe(2);
+      expect(countFlips(resolveBar(track, barIndex), track.steps)).toBe(2);
     },
   );
 
-  it.each([1, 2, 7, 1_000_007])('of Evolve is one mutation from its parent in bar %i', (bar) => {
-    const track = buildAutoTrack({ mode: 'evolve' });
+  it.each([1, 2, 7, 1_000_007])(
+    'of Evolve is one mutation from its parent in bar %i',
+    (barIndex) => {
+      const track = buildAutoTrack({ mode: 'evolve' });
 
-    expect(countFlips(resolveBar(track, bar), resolveBar(track, bar - 1))).toBe(2);
-  });
+      expect(countFlips(resolveBar(track, barIndex), resolveBar(track, barIndex - 1))).toBe(2);
+    },
+  );
 
   it.each([
     { cycleLength: 4, expected: [1, 4, 1, 4, 1, 4, 1] },
@@ -74,7 +77,9 @@ describe('a generation', () => {
     const mutation = { style: 'add', auto: { mode: 'evolve', intervalBarCount: 1, cycleLength } };
     const track = buildTrack({ hits: 'x', randomizer: { mutateAmount: 1 }, mutation });
 
-    const hitCounts = [0, 3, 4, 7, 8, 15, 16].map((bar) => listHits(resolveBar(track, bar)).length);
+    const hitCounts = [0, 3, 4, 7, 8, 15, 16].map(
+      (barIndex) => listHits(resolveBar(track, barIndex)).length,
+    );
 
     expect(hitCounts).toEqual(expected);
   });

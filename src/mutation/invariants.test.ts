@@ -19,10 +19,10 @@ describe.each([
   ['mutateModulation', mutateModulation],
   ['randomizeTrack', randomizeTrack],
   ['auto mutation', evolveTrack],
-])('%s', (_name, generate) => {
+])('%s', (_name, generateSteps) => {
   it('never changes a locked track', () => {
     checkAllTracks((track, context) => {
-      expect(generate({ ...track, randomLocked: true }, context)).toEqual(track.steps);
+      expect(generateSteps({ ...track, randomLocked: true }, context)).toEqual(track.steps);
     });
   });
 
@@ -30,31 +30,33 @@ describe.each([
     checkAllTracks((track, context) => {
       const isPinned = (_, stepIndex) => track.steps[stepIndex].pinned;
 
-      expect(generate(track, context).filter(isPinned)).toEqual(track.steps.filter(isPinned));
+      expect(generateSteps(track, context).filter(isPinned)).toEqual(track.steps.filter(isPinned));
     });
   });
 
   it('never changes a step beyond the track’s length', () => {
     checkAllTracks((track, context) => {
-      expect(generate(track, context).slice(track.length)).toEqual(track.steps.slice(track.length));
+      expect(generateSteps(track, context).slice(track.length)).toEqual(
+        track.steps.slice(track.length),
+      );
     });
   });
 
   it('returns the same steps for the same seed', () => {
     checkAllTracks((track, context) => {
-      expect(generate(track, context)).toEqual(generate(track, context));
+      expect(generateSteps(track, context)).toEqual(generateSteps(track, context));
     });
   });
 
   it('never writes to its arguments', () => {
     checkAllTracks((track, context) => {
-      expect(() => generate(freeze(track, true), freeze(context, true))).not.toThrow();
+      expect(() => generateSteps(freeze(track, true), freeze(context, true))).not.toThrow();
     });
   });
 
   it('returns steps that a saved project accepts', () => {
     checkAllTracks((track, context) => {
-      const steps = generate(track, context);
+      const steps = generateSteps(track, context);
 
       expect(trackSchema.safeParse({ ...track, steps }).error).toBeUndefined();
     });

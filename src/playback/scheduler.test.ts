@@ -12,7 +12,7 @@ import {
 } from '@/test/playback';
 import { formatEvents } from '@/test/sentEvents';
 
-/** Returns a player whose `stall` advances the core while JavaScript receives no update. */
+/** Returns a player whose `stallJavaScript` advances the core and defers its position updates. */
 function openStallablePlayer(projectSpec) {
   const services = createFakeServices();
   const { onPositionUpdate } = services.transport;
@@ -20,14 +20,15 @@ function openStallablePlayer(projectSpec) {
   services.transport.onPositionUpdate = (listener) =>
     onPositionUpdate(() => (deferredListeners ? deferredListeners.push(listener) : listener()));
 
-  function stall(durationMs) {
-    const listeners = (deferredListeners = []);
+  function stallJavaScript(durationMs) {
+    const listeners = [];
+    deferredListeners = listeners;
     services.core.advanceTime(durationMs);
     deferredListeners = null;
     listeners.forEach((listener) => listener());
   }
 
-  return { ...openPlayer(projectSpec, services), stall };
+  return { ...openPlayer(projectSpec, services), stallJavaScript };
 }
 
 describe('an edit', () => {
@@ -160,7 +161,7 @@ describe('a JavaScript stall', () => {
     player.play();
     player.advanceTime(3000);
 
-    player.stall(3000);
+    player.stallJavaScript(3000);
     player.advanceTime(2000);
 
     expect(listHitTimesMs(player.events)).toEqual(
@@ -172,7 +173,7 @@ describe('a JavaScript stall', () => {
     const player = openStallablePlayer({ tracks: [{ hits: 'x' }] });
     player.play();
 
-    player.stall(9000);
+    player.stallJavaScript(9000);
     player.advanceTime(4000);
 
     expect(listHitTimesMs(player.events)).toEqual([0, 2000, 4000, 10_000, 12_000]);
@@ -186,7 +187,7 @@ describe('a JavaScript stall', () => {
     player.advanceTime(1000);
     player.selectSlot(2);
 
-    player.stall(2000);
+    player.stallJavaScript(2000);
     player.advanceTime(2500);
 
     expect(listHitTimesMs(player.events)).toEqual([2000, 3500, 5000]);

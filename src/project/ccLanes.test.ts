@@ -58,14 +58,22 @@ describe('addCcLane', () => {
   });
 });
 
-it('keeps the locks of a removed lane', () => {
-  const track = buildTrack({
-    steps: { 0: buildLockedStep(74) },
-    mutation: { ccLanes: [{ cc: 74 }] },
+describe('removeCcLane', () => {
+  const trackSpec = { steps: { 0: buildLockedStep(74) }, mutation: { ccLanes: [{ cc: 74 }] } };
+
+  it('removes the lane', () => {
+    const track = buildTrack(trackSpec);
+
+    removeCcLane(track, 74);
+
+    expect(track.mutation.ccLanes).toEqual([]);
   });
 
-  removeCcLane(track, 74);
+  it('keeps the locks', () => {
+    const track = buildTrack(trackSpec);
 
-  expect(track.mutation.ccLanes).toEqual([]);
-  expect(countCcLocks(track, 74)).toBe(1);
+    removeCcLane(track, 74);
+
+    expect(countCcLocks(track, 74)).toBe(1);
+  });
 });

@@ -110,7 +110,7 @@ it('clamps a track that is longer than its pattern', () => {
   expect(parseDocument({ track: { length: 32 } }).project.patterns[0].tracks[0].length).toBe(6);
 });
 
-describe.each([
+it.each([
   ['project', 'tempo', 20, 300],
   ['pattern', 'stepCount', 1, 32],
   ['pattern', 'tsNum', 1, 16],
@@ -127,12 +127,10 @@ describe.each([
   ['step', 'velocity', 1, 127],
   ['step', 'probability', 0, 100],
   ['step', 'ratchet', 1, 8],
-])('%s.%s', (entityName, fieldName, min, max) => {
-  it(`is valid from ${min} to ${max} only`, () => {
-    const isValid = (value) => parseDocument({ [entityName]: { [fieldName]: value } }).success;
+])('accepts %s.%s from %i to %i only', (entityName, fieldName, min, max) => {
+  const isValid = (value) => parseDocument({ [entityName]: { [fieldName]: value } }).success;
 
-    expect([min - 1, min, max, max + 1].map(isValid)).toEqual([false, true, true, false]);
-  });
+  expect([min - 1, min, max, max + 1].map(isValid)).toEqual([false, true, true, false]);
 });
 
 it.each([

@@ -67,10 +67,11 @@ describe('setNoteSource from the kick to the closed hat', () => {
 
   it('replaces a default density with that of a new hat track', () => {
     const track = buildTrack();
+    const kickRandomizer = { ...track.randomizer };
 
     setNoteSource(track, { mappingSlot: 2 }, GENERAL_MIDI_KIT);
 
-    expect(track.randomizer).toEqual(buildTrack({ mappingSlot: 2 }).randomizer);
+    expect(track.randomizer).toEqual({ ...kickRandomizer, density: 50 });
   });
 
   it('keeps a custom density', () => {

@@ -238,7 +238,7 @@ describe('actions that overlap a slow read', () => {
   });
 
   it.each(['openProject', 'renameProject', 'duplicateProject'])(
-    'does not bring back a project that is deleted during %s',
+    'does not restore a project that is deleted during %s',
     async (actionName) => {
       library[actionName]('house', 'Garage');
       await jest.advanceTimersByTimeAsync(50);

@@ -1,10 +1,8 @@
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { buildProject, buildSong } from '@/dev/fixtures/buildProject';
+import { openProject } from '@/dev/fixtures/openProject';
 import { buildBinding, receiveMessages } from '@/test/midiInput';
 import { getNoteOnTimesMs, recordEvents } from '@/test/sentEvents';
-
-import { createCommonStores } from './commonStores';
-import { openStandaloneProject } from './standaloneProject';
 
 // These timers never advance, like those of a locked phone.
 jest.useFakeTimers();
@@ -18,12 +16,7 @@ function startPlayback(spec = {}) {
     remoteBindings: [buildBinding()],
     ...spec,
   });
-  const stores = openStandaloneProject(
-    project,
-    createCommonStores(services),
-    services,
-    saveProject,
-  );
+  const stores = openProject(project, services, saveProject);
   stores.playbackStore.getState().play();
   services.core.advanceTime(50);
   return { ...stores, services, events, saveProject };

@@ -1,4 +1,4 @@
-import { BAR_MS, openTracks, TRACK_ID } from '@/test/mutation/openTracks';
+import { BAR_MS, openTracks, playTracks, TRACK_ID } from '@/test/mutation/openTracks';
 
 /** Every generation after the first fills both rests. */
 const FILLING_TRACK = {
@@ -16,9 +16,7 @@ describe('setTrigger', () => {
   });
 
   it('pins the step while a generation is shown', () => {
-    const app = openTracks({ tracks: [FILLING_TRACK] });
-    app.play();
-    app.advanceTime(BAR_MS + 100);
+    const app = playTracks({ tracks: [FILLING_TRACK] }, BAR_MS + 100);
 
     app.setTrigger(TRACK_ID, 7, { on: false });
 
@@ -26,9 +24,7 @@ describe('setTrigger', () => {
   });
 
   it('holds in the sounding generation and in later ones', () => {
-    const app = openTracks({ tracks: [FILLING_TRACK] });
-    app.play();
-    app.advanceTime(BAR_MS + 100);
+    const app = playTracks({ tracks: [FILLING_TRACK] }, BAR_MS + 100);
 
     app.setTrigger(TRACK_ID, 7, { on: false });
     app.advanceTime(2 * BAR_MS);
@@ -39,9 +35,7 @@ describe('setTrigger', () => {
 
 describe('editStep', () => {
   it('survives keeping a generation from before the edit', () => {
-    const app = openTracks({ tracks: [FILLING_TRACK] });
-    app.play();
-    app.advanceTime(3 * BAR_MS);
+    const app = playTracks({ tracks: [FILLING_TRACK] }, 3 * BAR_MS);
     app.editStep(TRACK_ID, 0, (step) => (step.velocity = 33));
 
     app.toggleHold(app.getVariation().snapshots[1]);

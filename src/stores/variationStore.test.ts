@@ -1,5 +1,4 @@
-import { selectSlot } from '@/src/project/patternEdits';
-import { BAR_MS, openTracks, TRACK_ID } from '@/test/mutation/openTracks';
+import { BAR_MS, openTracks, playTracks, TRACK_ID } from '@/test/mutation/openTracks';
 import { formatTriggers } from '@/test/mutation/samples';
 
 const STORED_HITS = 'x..x..x...x..x..';
@@ -11,10 +10,7 @@ const VARYING_TRACK = {
 
 /** Returns a project that has sent exactly `barCount` bars and is still playing. */
 function playBars(barCount) {
-  const app = openTracks({ patterns: [{ tracks: [VARYING_TRACK] }, {}] });
-  app.play();
-  app.advanceTime(barCount * BAR_MS);
-  return app;
+  return playTracks({ patterns: [{ tracks: [VARYING_TRACK] }, {}] }, barCount * BAR_MS);
 }
 
 function formatSnapshots(app) {
@@ -68,19 +64,16 @@ describe('the snapshots', () => {
 describe('the shown generation', () => {
   it.each([
     ['Stop', (app) => app.stop()],
-    [
-      'a pattern switch',
-      (app) => app.editProject((draft, createId) => selectSlot(draft, 2, createId)),
-    ],
+    ['a pattern switch', (app) => app.selectSlot(2)],
     ['locking the track', (app) => app.editTrack(TRACK_ID, (track) => (track.randomLocked = true))],
     [
       'turning auto off',
       (app) => app.editTrack(TRACK_ID, (track) => (track.mutation.auto.mode = 'off')),
     ],
-  ])('gives way to the stored steps after %s', (_description, act) => {
+  ])('is replaced by the stored steps after %s', (_description, performAction) => {
     const app = playBars(1.5);
 
-    act(app);
+    performAction(app);
     app.advanceTime(BAR_MS);
 
     expect(app.getShownSteps()).toBeUndefined();
@@ -120,7 +113,7 @@ describe('a held snapshot', () => {
     expect(formatTriggers(app.getShownSteps())).toBe(heldTriggers);
   });
 
-  it('gives way to the generation of the current bar when tapped again', () => {
+  it('is replaced by the generation of the current bar when tapped again', () => {
     const { app, snapshot } = holdSecondBar();
     app.advanceTime(BAR_MS);
 
@@ -130,7 +123,7 @@ describe('a held snapshot', () => {
     expect(app.getSentTriggers(4)).toBe(playBars(5).getSentTriggers(4));
   });
 
-  it('gives way to the stored steps when auto is turned off', () => {
+  it('is replaced by the stored steps when auto is turned off', () => {
     const { app } = holdSecondBar();
 
     app.editTrack(TRACK_ID, (track) => (track.mutation.auto.mode = 'off'));
@@ -182,7 +175,7 @@ describe('Keep variation', () => {
     expect(app.getTrack().mutation.auto.mode).toBe('off');
   });
 
-  it.each(['undoMutation', 'revertTrack'])('is taken back by %s', (action) => {
+  it.each(['undoMutation', 'revertTrack'])('is reversed by %s', (action) => {
     const app = playBars(3);
     app.keepVariation(TRACK_ID);
 

@@ -18,7 +18,7 @@ function parseDocument(json) {
 
 /**
  * What storage is allowed to hold. Each key has a list of versions: the stored one first, then each
- * one that the user has produced since. A write may skip versions, but never return to an older one.
+ * one that the user has produced since. A write may skip versions, but never store an older one.
  */
 export class DocumentModel {
   versionsByKey = new Map();

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '@/dev/fakes/memoryStorage';
 import { delayResult } from '@/test/library';
 
-/** Returns one process's view of `values`, whose writes can fail, be slow or stop for good. */
+/** Returns one process's view of `values`, whose writes can fail, be slow or stop permanently. */
 export function createFaultyStorage(values) {
   const memory = createMemoryStorage(values);
   const keysInProgress = new Set();

@@ -1,19 +1,12 @@
 import { CONTROLLER, DRUM_MACHINE } from '@/dev/fakes/fakePorts';
 import { VIRTUAL_PORT_ID } from '@/src/services/midi';
 import { getProjectKey, PROJECT_INDEX_KEY } from '@/src/storage/projectRepository';
+import { buildBinding } from '@/test/midiInput';
 import { pickElement, PROJECT_ACTIONS } from '@/test/randomActions';
 
 import { MAPPING_PREFIX, PROJECT_PREFIX } from './AppSimulation';
 
-export const MUTE_BINDING = {
-  id: 'binding',
-  source: 'cc',
-  channel: 1,
-  number: 20,
-  action: 'muteTrack',
-  target: 1,
-  latching: false,
-};
+export const MUTE_BINDING = buildBinding({ target: 1 });
 
 function recordOpenProject({ library, model }) {
   const project = library.getOpenProject();

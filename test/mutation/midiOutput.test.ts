@@ -1,6 +1,6 @@
 import { buildSong } from '@/dev/fixtures/buildProject';
 
-import { BAR_MS, openTracks, TRACK_ID } from './openTracks';
+import { BAR_MS, playTracks, TRACK_ID } from './openTracks';
 import { formatTriggers } from './samples';
 
 const STORED_HITS = '.xxxxxxxxxxxxxx.';
@@ -14,13 +14,6 @@ function buildFillingTrack(auto) {
 function buildModulatedTrack(mode) {
   const auto = { mode, scope: 'both', intervalBarCount: 1 };
   return { hits: 'x..x..x...x..x..', mutation: { auto, ccLanes: [{ cc: 74, min: 1 }] } };
-}
-
-function playProject(projectSpec, durationMs) {
-  const app = openTracks(projectSpec);
-  app.play();
-  app.advanceTime(durationMs);
-  return app;
 }
 
 function getSentBar(app, barIndex) {
@@ -39,7 +32,7 @@ describe('a new generation', () => {
   it.each([1, 2, 4, 8])('starts exactly on the bar line after %i bars', (intervalBarCount) => {
     const tracks = [buildFillingTrack({ mode: 'vary', intervalBarCount })];
 
-    const app = playProject({ tracks }, (intervalBarCount + 1) * BAR_MS);
+    const app = playTracks({ tracks }, (intervalBarCount + 1) * BAR_MS);
 
     expect(app.getSentTriggers(intervalBarCount - 1)).toBe(STORED_HITS);
     expect(app.getSentTriggers(intervalBarCount)).toBe(FILLED_HITS);
@@ -48,7 +41,7 @@ describe('a new generation', () => {
   it('starts on the bar line also in the middle of a shorter track’s loop', () => {
     const track = buildFillingTrack({ mode: 'vary', intervalBarCount: 1 });
 
-    const app = playProject({ tracks: [{ ...track, hits: 'x.x', length: 3 }] }, 2 * BAR_MS);
+    const app = playTracks({ tracks: [{ ...track, hits: 'x.x', length: 3 }] }, 2 * BAR_MS);
 
     expect([0, 1].map(app.getSentTriggers)).toEqual(['x.xx.xx.xx.xx.xx', FILLED_HITS]);
   });
@@ -56,7 +49,7 @@ describe('a new generation', () => {
   it('is the stored steps again when Evolve returns', () => {
     const tracks = [buildFillingTrack({ mode: 'evolve', intervalBarCount: 1, cycleLength: 4 })];
 
-    const app = playProject({ tracks }, 6 * BAR_MS);
+    const app = playTracks({ tracks }, 6 * BAR_MS);
 
     expect([3, 4, 5].map(app.getSentTriggers)).toEqual([FILLED_HITS, STORED_HITS, FILLED_HITS]);
   });
@@ -68,7 +61,7 @@ describe('a new generation', () => {
       [2, 2],
     ]);
 
-    const app = playProject({ patterns, song }, 3 * BAR_MS);
+    const app = playTracks({ patterns, song }, 3 * BAR_MS);
 
     expect([1, 2].map(app.getSentTriggers)).toEqual([STORED_HITS, FILLED_HITS]);
   });
@@ -81,7 +74,7 @@ describe('the shown steps', () => {
   ])('are $expected when $elapsedMs ms have been sent', ({ elapsedMs, expected }) => {
     const tracks = [buildFillingTrack({ mode: 'vary', intervalBarCount: 1 })];
 
-    const app = playProject({ tracks }, elapsedMs);
+    const app = playTracks({ tracks }, elapsedMs);
 
     expect(formatTriggers(app.getShownSteps())).toBe(expected);
   });
@@ -94,7 +87,7 @@ describe('the shown steps', () => {
     ['evolve', 8],
     ['evolve', 9],
   ])('are the notes and CCs that %s sends in bar %i', (mode, barIndex) => {
-    const app = playProject({ tracks: [buildModulatedTrack(mode)] }, barIndex * BAR_MS + 10);
+    const app = playTracks({ tracks: [buildModulatedTrack(mode)] }, barIndex * BAR_MS + 10);
     const shownBar = getShownBar(app);
 
     app.advanceTime(BAR_MS);
@@ -107,10 +100,10 @@ describe('the shown steps', () => {
     ['Mutate track', (app) => app.mutateTrack(TRACK_ID)],
     ['a new divider', (app) => app.editPattern(1, (pattern) => (pattern.clockDivider = '1/8T'))],
     ['a new time signature', (app) => app.editPattern(1, (pattern) => (pattern.tsDen = 2))],
-  ])('are what is sent from the next step on after %s', (_description, act) => {
-    const app = playProject({ tracks: [buildModulatedTrack('evolve')] }, 5 * BAR_MS + 10);
+  ])('are what is sent from the next step on after %s', (_description, performAction) => {
+    const app = playTracks({ tracks: [buildModulatedTrack('evolve')] }, 5 * BAR_MS + 10);
 
-    act(app);
+    performAction(app);
     const { velocities } = getShownBar(app);
     app.advanceTime(BAR_MS);
 
@@ -120,7 +113,7 @@ describe('the shown steps', () => {
 
 describe.each(['vary', 'evolve'])('a variation kept from %s', (mode) => {
   it('replays the same notes and CCs in the following bars', () => {
-    const app = playProject({ tracks: [buildModulatedTrack(mode)] }, 3.5 * BAR_MS);
+    const app = playTracks({ tracks: [buildModulatedTrack(mode)] }, 3.5 * BAR_MS);
     const keptBar = getShownBar(app);
 
     app.keepVariation(TRACK_ID);

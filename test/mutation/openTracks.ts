@@ -11,7 +11,7 @@ export const TRACK_ID = 'track-1-0';
 const STEP_MS = 125;
 export const BAR_MS = 2000;
 
-/** Opens the project in `projectSpec`, and returns the actions and getters that mutation involves. */
+/** Opens the project in `projectSpec`, with the actions and getters that mutation involves. */
 export function openTracks(projectSpec) {
   const player = openPlayer(projectSpec);
   const { mutationStore, variationStore, events, getProject } = player;
@@ -43,4 +43,12 @@ export function openTracks(projectSpec) {
         .map((velocity) => (velocity > 0 ? 'x' : '.'))
         .join(''),
   };
+}
+
+/** Like `openTracks`, but has sent exactly the first `durationMs` and is still playing. */
+export function playTracks(projectSpec, durationMs) {
+  const app = openTracks(projectSpec);
+  app.play();
+  app.advanceTime(durationMs);
+  return app;
 }

@@ -1,8 +1,6 @@
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { buildProject } from '@/dev/fixtures/buildProject';
 import { openProject } from '@/dev/fixtures/openProject';
-import { createCommonStores } from '@/src/stores/commonStores';
-import { openStandaloneProject } from '@/src/stores/standaloneProject';
 
 import { BAR_MS, TRACK_ID } from './openTracks';
 
@@ -10,15 +8,8 @@ const AUTO = { mode: 'evolve', scope: 'both', intervalBarCount: 1, cycleLength: 
 
 function openSavingProject(mutation = {}) {
   const project = buildProject({ tracks: [{ hits: 'x..x..x...x..x..', mutation }] });
-  const services = createFakeServices();
   const saveProject = jest.fn();
-  const stores = openStandaloneProject(
-    project,
-    createCommonStores(services),
-    services,
-    saveProject,
-  );
-  return { ...stores, project, services, saveProject };
+  return { ...openProject(project, createFakeServices(), saveProject), project, saveProject };
 }
 
 /** Plays six generations, holds one of them for two bars, stops and returns the held snapshot. */

@@ -24,20 +24,20 @@ export function pairSteps(track, steps) {
     .map((before, stepIndex) => ({ before, after: steps[stepIndex], stepIndex }));
 }
 
-/** Returns, for each of `SEEDS`, the steps that `generate` makes of the track in `trackSpec`. */
-export function sampleSteps(generate, trackSpec, { meter = {}, ...contextFields } = {}) {
+/** Returns, for each of `SEEDS`, the steps that `generateSteps` makes of the track in `trackSpec`. */
+export function sampleSteps(generateSteps, trackSpec, { meter = {}, ...contextFields } = {}) {
   const track = buildTrack(trackSpec);
   const positions = listBeatPositions({ ...FOUR_FOUR, ...meter }, track.length);
   return SEEDS.map((seed) =>
-    generate(track, { positions, baselineSteps: track.steps, seed, ...contextFields }),
+    generateSteps(track, { positions, baselineSteps: track.steps, seed, ...contextFields }),
   );
 }
 
 /** Like `sampleSteps` in 4/4, but each mutation starts from the previous result. */
-export function sampleSuccessiveSteps(mutate, trackSpec) {
+export function sampleSuccessiveSteps(mutator, trackSpec) {
   let steps;
   return sampleSteps((track, context) => {
-    steps = mutate({ ...track, steps: steps ?? track.steps }, context);
+    steps = mutator({ ...track, steps: steps ?? track.steps }, context);
     return steps;
   }, trackSpec);
 }

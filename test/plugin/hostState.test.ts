@@ -1,5 +1,7 @@
 import { buildProject } from '@/dev/fixtures/buildProject';
 
+import { buildBinding } from '../midiInput';
+
 import { createHostWithProject, createSimulatedHost } from './simulatedHost';
 
 const DAMAGED_STATE = '{"version":1,"patterns":[';
@@ -10,7 +12,7 @@ function playBeats(host, beatCount) {
   return host.listHits();
 }
 
-it('restores the state taken right after an edit in a new instance, which plays with no view', () => {
+it('plays the state taken right after an edit in a new instance with no view', () => {
   const original = createSimulatedHost(null);
   const { projectStore, stepEditor } = original.getProjectStores();
   stepEditor.setTrigger(projectStore.getState().project.patterns[0].tracks[0].id, 4, { on: true });
@@ -45,9 +47,7 @@ it('rolls the same probabilities on every run', () => {
 });
 
 it('fires remote bindings from the host’s MIDI', () => {
-  const remoteBindings = [
-    { id: 'binding', source: 'cc', channel: 1, number: 20, action: 'muteTrack', target: 0 },
-  ];
+  const remoteBindings = [buildBinding()];
   const host = createHostWithProject({ tracks: [{ hits: 'x...x' }], remoteBindings });
   playBeats(host, 0.5);
 

@@ -43,13 +43,13 @@ export function createSimulatedHost(
   let updateDueSampleTime = Infinity;
 
   bridge.addListener('onPositionUpdate', () => {
-    // An offline block waits for JavaScript, which here shares its thread and so must answer now.
-    if (isOffline) positionUpdates.emit();
-    else
-      updateDueSampleTime = Math.min(
-        updateDueSampleTime,
-        sampleTime + UPDATE_LATENCY_SECONDS * sampleRate,
-      );
+    if (isOffline) {
+      // An offline block waits for JavaScript, which here shares its thread and so must run now.
+      positionUpdates.emit();
+    } else {
+      const arrivalSampleTime = sampleTime + UPDATE_LATENCY_SECONDS * sampleRate;
+      updateDueSampleTime = Math.min(updateDueSampleTime, arrivalSampleTime);
+    }
   });
 
   function renderBlock(frameCount) {
@@ -88,7 +88,7 @@ export function createSimulatedHost(
     while (sampleTime < endSampleTime) renderBlock(Math.min(blockSize, endSampleTime - sampleTime));
   }
 
-  /** Applies `settings`, rests for a moment as a real host would, and starts the transport. */
+  /** Applies `settings`, renders half a beat while stopped, as a host would, and starts. */
   function start(settings = {}) {
     Object.assign(transport, settings, { isMoving: false });
     renderBeats(0.5);
