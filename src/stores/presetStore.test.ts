@@ -113,7 +113,7 @@ describe.each([
   });
 
   it('is counted without hiding the others', () => {
-    expect(getMappings()).toMatchObject({ presets: [{ id: 'kit' }], damagedCount: 1 });
+    expect(getMappings()).toMatchObject({ presets: [{ id: 'kit' }], damagedIds: ['bad'] });
   });
 
   it('is left intact when another preset is saved', async () => {
@@ -128,6 +128,6 @@ describe.each([
 
     getMappings = await loadMappings();
 
-    expect(getMappings()).toMatchObject({ presets: [{ id: 'kit' }], damagedCount: 0 });
+    expect(getMappings()).toMatchObject({ presets: [{ id: 'kit' }], damagedIds: [] });
   });
 });

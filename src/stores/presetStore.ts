@@ -7,15 +7,14 @@ import type { Preset, PresetRepository } from '@/src/storage/presetRepository';
 export interface PresetState<Item extends Preset> {
   /** The user's presets, sorted by name. */
   presets: Item[];
-  /** The number of stored presets that could not be read. */
-  damagedCount: number;
+  /** The stored presets that could not be read. */
+  damagedIds: string[];
   loadPresets: () => Promise<void>;
   /** Stores a new preset and returns it, with a numbered name if its own was taken. */
   addPreset: (fields: Omit<Item, 'id'>) => Item;
   /** Replaces the preset with the same id and returns it, likewise with a unique name. */
   updatePreset: (preset: Item) => Item;
   deletePreset: (presetId: string) => void;
-  /** Deletes the presets that the last `loadPresets` could not read. */
   deleteDamagedPresets: () => void;
 }
 
@@ -31,8 +30,6 @@ export function createPresetStore<Item extends Preset>(
   reservedNames: readonly string[] = [],
 ): PresetStore<Item> {
   return createStore((set, get) => {
-    let damagedIds: string[] = [];
-
     const listOtherPresets = (presetId: string) =>
       get().presets.filter(({ id }) => id !== presetId);
 
@@ -47,14 +44,13 @@ export function createPresetStore<Item extends Preset>(
 
     return {
       presets: [],
-      damagedCount: 0,
+      damagedIds: [],
       async loadPresets() {
         const initialPresets = get().presets;
         const result = await repository.loadPresets();
         // A preset that was saved or deleted during the reads makes `result` stale.
         if (get().presets !== initialPresets) return get().loadPresets();
-        damagedIds = result.damagedIds;
-        set({ presets: sortByName(result.presets), damagedCount: damagedIds.length });
+        set({ presets: sortByName(result.presets), damagedIds: result.damagedIds });
       },
       addPreset: (fields) => updatePreset({ ...fields, id: createId() } as Item),
       updatePreset,
@@ -63,8 +59,8 @@ export function createPresetStore<Item extends Preset>(
         set({ presets: listOtherPresets(presetId) });
       },
       deleteDamagedPresets() {
-        for (const presetId of damagedIds) repository.deletePreset(presetId);
-        set({ damagedCount: 0 });
+        for (const presetId of get().damagedIds) repository.deletePreset(presetId);
+        set({ damagedIds: [] });
       },
     };
   });

@@ -43,10 +43,10 @@ async function startSimulation() {
 }
 
 function verifyLists({ library, model }) {
-  const { presets, damagedCount } = library.mappingStore.getState();
+  const { presets, damagedIds } = library.mappingStore.getState();
   const projectIds = library.getState().summaries.map(({ id }) => id);
   expect(projectIds.sort()).toEqual(model.listIds(PROJECT_PREFIX));
-  expect(model.listIds(MAPPING_PREFIX)).toHaveLength(presets.length + damagedCount);
+  expect(model.listIds(MAPPING_PREFIX)).toHaveLength(presets.length + damagedIds.length);
 }
 
 function verifyOutput({ library, events }) {

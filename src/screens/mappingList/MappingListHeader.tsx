@@ -9,7 +9,7 @@ import { ActiveMappingSection } from './ActiveMappingSection';
 /** The active mapping, the notice of damaged presets, and the empty state of "My presets". */
 export function MappingListHeader({ onCreate }: { onCreate: () => void }) {
   const hasUserPresets = useMappingStore((state) => state.presets.length > 0);
-  const damagedCount = useMappingStore((state) => state.damagedCount);
+  const damagedCount = useMappingStore((state) => state.damagedIds.length);
   const deleteDamagedPresets = useMappingStore((state) => state.deleteDamagedPresets);
   return (
     <Box gap="l" paddingBottom="l">

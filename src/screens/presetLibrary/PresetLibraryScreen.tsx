@@ -23,7 +23,7 @@ function useContentWidth(): number {
 export function PresetLibraryScreen({ slot }: { slot: number }) {
   const pattern = useProjectStore((state) => findPattern(state.project, slot));
   const presets = usePatternPresetStore((state) => state.presets);
-  const damagedCount = usePatternPresetStore((state) => state.damagedCount);
+  const damagedCount = usePatternPresetStore((state) => state.damagedIds.length);
   const deleteDamagedPresets = usePatternPresetStore((state) => state.deleteDamagedPresets);
   const isShortWindow = useIsShortWindow();
   const scrollProps = useScreenScrollProps();
