@@ -31,10 +31,3 @@ export function renderRange(projectSpec, range, cycle = null) {
 export function formatStepHits({ events }) {
   return events.map(({ data1, tick }) => `${data1}@${tick / STEP_TICKS}`);
 }
-
-/** Returns the spec of 16 tracks that send 4 CCs and 8 notes on every 1/32T step at 300 BPM. */
-export function buildDensestSpec() {
-  const ccLocks = [1, 2, 3, 4].map((cc) => ({ cc, value: 0 }));
-  const tracks = Array(16).fill({ length: 1, steps: { 0: { on: true, ratchet: 8, ccLocks } } });
-  return { tempo: 300, patterns: [{ clockDivider: '1/32T', stepCount: 32, tracks }] };
-}

@@ -1,4 +1,5 @@
-import { buildDensestSpec, createStepRange, renderRange } from '@/test/engine';
+import { DENSEST_PROJECT_SPEC } from '@/dev/fixtures/densestProject';
+import { createStepRange, renderRange } from '@/test/engine';
 import { ALL_HITS, listHitTimesMs, playProject } from '@/test/playback';
 import { formatEvents } from '@/test/sentEvents';
 
@@ -78,7 +79,7 @@ describe('a range', () => {
   });
 
   it('ends after the last whole step that fits 16,384 events', () => {
-    const { events, endTick } = renderRange(buildDensestSpec(), createStepRange(0, 120));
+    const { events, endTick } = renderRange(DENSEST_PROJECT_SPEC, createStepRange(0, 120));
 
     expect({ eventCount: events.length, endTick }).toEqual({
       eventCount: 85 * 192,

@@ -8,6 +8,8 @@ function openLinkProject(linkStatus, clockSource = 'link') {
   const services = createFakeServices();
   services.link.setStatus(linkStatus);
   services.transport.setTempo(100);
+  jest.spyOn(services.transport, 'setTempo');
+  jest.spyOn(services.transport, 'selectTimeline');
   return openPlayer({ clockSource, tracks: [{ hits: 'xxxx' }] }, services);
 }
 
@@ -31,6 +33,12 @@ it('keeps the position when the clock source changes during playback', () => {
 });
 
 describe('Link', () => {
+  it('proposes no tempo to connected peers when a project opens', () => {
+    const { transport } = openLinkProject('connected').services;
+
+    expect(transport.setTempo).not.toHaveBeenCalled();
+  });
+
   it('reports a tempo that a peer sets', () => {
     const player = openLinkProject('connected');
 
@@ -60,19 +68,29 @@ describe('Link', () => {
     expect(listHitTimesMs(player.events)).toEqual([0, 150, 300, 450]);
   });
 
-  it.each([
-    ['link', 'Link session ended'],
-    ['internal', undefined],
-  ])(
-    'with clockSource %s shows the notice %p when the last peer leaves',
-    (clockSource, message) => {
-      const player = openLinkProject('connected', clockSource);
+  it('shows a notice when the last peer leaves', () => {
+    const { services, toastStore } = openLinkProject('connected');
 
-      player.services.link.setStatus('enabled');
+    services.link.setStatus('enabled');
 
-      expect(player.toastStore.getState().toast?.message).toBe(message);
-    },
-  );
+    expect(toastStore.getState().toast.message).toBe('Link session ended');
+  });
+});
+
+describe('a project on the internal clock', () => {
+  it('never selects the timeline of connected peers', () => {
+    const { transport } = openLinkProject('connected', 'internal').services;
+
+    expect(transport.selectTimeline.mock.calls).toEqual([['internal']]);
+  });
+
+  it('shows no notice when the last peer leaves', () => {
+    const { services, toastStore } = openLinkProject('connected', 'internal');
+
+    services.link.setStatus('enabled');
+
+    expect(toastStore.getState().toast).toBeNull();
+  });
 });
 
 it.each([

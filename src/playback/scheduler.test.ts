@@ -1,7 +1,7 @@
 import { createFakeServices } from '@/dev/fakes/fakeServices';
+import { DENSEST_PROJECT_SPEC } from '@/dev/fixtures/densestProject';
 import { TICKS_PER_QUARTER_NOTE } from '@/src/project/meter';
 import { deleteTrack } from '@/src/project/trackEdits';
-import { buildDensestSpec } from '@/test/engine';
 import {
   ALL_HITS,
   formatHits,
@@ -151,7 +151,7 @@ describe('the buffer', () => {
   });
 
   it('loses no step when the event cap shortens it', () => {
-    expect(listHitNotes(playProject(buildDensestSpec(), 1500).events)).toHaveLength(90 * 16 * 8);
+    expect(listHitNotes(playProject(DENSEST_PROJECT_SPEC, 1500).events)).toHaveLength(90 * 16 * 8);
   });
 });
 
