@@ -1,4 +1,5 @@
-import { getStepTicks, isTripletDivider, TICKS_PER_WHOLE_NOTE } from '@/src/project/meter';
+import { isTripletDivider } from '@/src/project/dividers';
+import { getStepTicks, TICKS_PER_WHOLE_NOTE } from '@/src/project/meter';
 import type { Pattern } from '@/src/project/projectSchema';
 
 const STRAIGHT_SWING = 50;

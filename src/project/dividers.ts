@@ -6,6 +6,10 @@ export function createDivider(straightDivider: StraightDivider, isTriplet: boole
   return isTriplet ? `${straightDivider}T` : straightDivider;
 }
 
+export function isTripletDivider(clockDivider: ClockDivider): boolean {
+  return clockDivider.endsWith('T');
+}
+
 /** Returns `clockDivider` without its triplet suffix. */
 export function getStraightDivider(clockDivider: ClockDivider): StraightDivider {
   return clockDivider.replace('T', '') as StraightDivider;

@@ -26,10 +26,6 @@ const STEPS_PER_WHOLE_NOTE: Record<ClockDivider, number> = {
   '1/32T': 48,
 };
 
-export function isTripletDivider(clockDivider: ClockDivider): boolean {
-  return clockDivider.endsWith('T');
-}
-
 /** Returns the unswung duration of one step. */
 export function getStepTicks(clockDivider: ClockDivider): number {
   return TICKS_PER_WHOLE_NOTE / STEPS_PER_WHOLE_NOTE[clockDivider];

@@ -2,8 +2,12 @@ import { SwitchRow } from '@/src/components/list/controlRows';
 import { ContentRow } from '@/src/components/list/Row';
 import { Section } from '@/src/components/list/Section';
 import { PillGroup } from '@/src/components/PillGroup';
-import { createDivider, getStraightDivider, type StraightDivider } from '@/src/project/dividers';
-import { isTripletDivider } from '@/src/project/meter';
+import {
+  createDivider,
+  getStraightDivider,
+  isTripletDivider,
+  type StraightDivider,
+} from '@/src/project/dividers';
 import { STRAIGHT_DIVIDERS } from '@/src/project/options';
 import type { Pattern } from '@/src/project/projectSchema';
 import { useProjectStore } from '@/src/stores/projectHooks';
