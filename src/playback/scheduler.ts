@@ -58,12 +58,19 @@ function isSameRun(left: ClockPosition, right: ClockPosition): boolean {
   return left.isPlaying && right.isPlaying && left.runId === right.runId;
 }
 
-/** Returns `state` with everything committed that its input has played up to the clock's cursor. */
-function advanceState(state: SchedulerState): SchedulerState {
-  const { input } = state;
-  const clockPosition = input.clock.getPosition();
-  const previous = isSameRun(state.clockPosition, clockPosition) ? state.position : null;
+function createState(
+  input: SchedulerInput,
+  clockPosition: ClockPosition,
+  previous: PlaybackPosition | null,
+): SchedulerState {
   return { input, clockPosition, position: followClock(input.project, previous, clockPosition) };
+}
+
+/** Commits what the input of `state` has played up to the clock's cursor. */
+function advanceState(state: SchedulerState): SchedulerState {
+  const clockPosition = state.input.clock.getPosition();
+  const previous = isSameRun(state.clockPosition, clockPosition) ? state.position : null;
+  return createState(state.input, clockPosition, previous);
 }
 
 /** Returns the next tick at which the first step, a bar or a segment starts. */
@@ -85,11 +92,7 @@ export function createScheduler(
   dispatcher: EventDispatcher,
   initialInput: SchedulerInput,
 ): Scheduler {
-  let state = advanceState({
-    input: initialInput,
-    clockPosition: initialInput.clock.getPosition(),
-    position: null,
-  });
+  let state = createState(initialInput, initialInput.clock.getPosition(), null);
   let refillTick = 0;
 
   function replaceBuffer(): void {
@@ -125,12 +128,7 @@ export function createScheduler(
 
     changeInput(changes) {
       const { clockPosition, position } = advanceState(state);
-      const input = { ...state.input, ...changes };
-      state = {
-        input,
-        clockPosition,
-        position: followClock(input.project, position, clockPosition),
-      };
+      state = createState({ ...state.input, ...changes }, clockPosition, position);
       replaceBuffer();
       requestNextUpdate();
     },
