@@ -24,7 +24,7 @@ export function pairSteps(track, steps) {
     .map((before, stepIndex) => ({ before, after: steps[stepIndex], stepIndex }));
 }
 
-/** Returns, for each of `SEEDS`, the steps that `generateSteps` makes of the track in `trackSpec`. */
+/** Returns, for each of `SEEDS`, the result of `generateSteps` on the track in `trackSpec`. */
 export function sampleSteps(generateSteps, trackSpec, { meter = {}, ...contextFields } = {}) {
   const track = buildTrack(trackSpec);
   const positions = listBeatPositions({ ...FOUR_FOUR, ...meter }, track.length);
