@@ -39,8 +39,14 @@ export function createPluginStores(services: PluginServices): PluginStores {
   function openProject(project: Project): DocumentContent {
     const projectStores = createProjectStores(project, commonStores, () => clock);
     // The host can save at any moment, so there is no autosave delay.
-    subscribeToEdits(projectStores.projectStore, writeProject);
-    return { projectStores, fault: null };
+    const unsubscribeEdits = subscribeToEdits(projectStores.projectStore, writeProject);
+
+    function dispose(): void {
+      unsubscribeEdits();
+      projectStores.dispose();
+    }
+
+    return { projectStores: { ...projectStores, dispose }, fault: null };
   }
 
   function openNewProject(): DocumentContent {

@@ -65,6 +65,16 @@ it('hands a damaged state back to the host unchanged', () => {
   expect(host.hostDocument.readState()).toBe(DAMAGED_STATE);
 });
 
+it('ignores a late edit of the project that a restored state replaced', () => {
+  const host = createHostWithProject({});
+  const { stepEditor } = host.getProjectStores();
+  host.hostDocument.restoreState(DAMAGED_STATE);
+
+  stepEditor.setTrigger('track-1-0', 0, { on: true });
+
+  expect(host.hostDocument.readState()).toBe(DAMAGED_STATE);
+});
+
 it('falls silent when the host restores a damaged state', () => {
   const host = createHostWithProject({ tracks: [{ hits: 'x...x' }] });
   playBeats(host, 0.5);
