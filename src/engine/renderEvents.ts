@@ -1,4 +1,8 @@
-import { isAutoMutating, type GenerationResolver } from '@/src/mutation/generations';
+import {
+  getGenerationIndex,
+  isAutoMutating,
+  type GenerationResolver,
+} from '@/src/mutation/generations';
 import { MAX_CC_LOCK_COUNT, MAX_TRACK_COUNT, RANGES } from '@/src/project/limits';
 import { getPattern } from '@/src/project/lookup';
 import { getStepTicks, type Meter } from '@/src/project/meter';
@@ -18,13 +22,19 @@ import { createSwingFunction } from './swing';
 
 const MAX_STEP_EVENT_COUNT = MAX_TRACK_COUNT * (RANGES.ratchet.max + MAX_CC_LOCK_COUNT);
 
+export interface HeldSteps {
+  steps: readonly Step[];
+  /** The one generation that `steps` replaces; `null` replaces every generation. */
+  generationIndex: number | null;
+}
+
 /** Everything but the position that determines what plays. */
 export interface RenderInput {
   project: Project;
   seed: number;
   isFillActive: boolean;
-  /** The generation that the performer holds, by track id. */
-  heldSteps: Readonly<Record<string, readonly Step[]>>;
+  /** What plays instead of a computed generation, by track id. */
+  heldSteps: Readonly<Record<string, HeldSteps>>;
   resolveGeneration: GenerationResolver;
 }
 
@@ -35,7 +45,13 @@ function getSoundingSteps(
   barIndex: number,
 ): readonly Step[] {
   if (!isAutoMutating(track)) return track.steps;
-  return input.heldSteps[track.id] ?? input.resolveGeneration(track, meter, input.seed, barIndex);
+  const held = input.heldSteps[track.id];
+  if (
+    held?.generationIndex === null ||
+    held?.generationIndex === getGenerationIndex(track, barIndex)
+  )
+    return held.steps;
+  return input.resolveGeneration(track, meter, input.seed, barIndex);
 }
 
 /** Appends the steps that start in `range` to `events`, and returns the tick that it reached. */

@@ -144,7 +144,12 @@ export function createMutationStore(
         const manualPattern = produce(pattern, (draft) => {
           getElement(draft.tracks, trackIndex).mutation.auto.mode = 'off';
         });
-        const version = { steps: snapshot.steps, baselineSteps: getBaseline(track) };
+        // The track may have been shortened since the snapshot.
+        const steps = [
+          ...snapshot.steps.slice(0, track.length),
+          ...track.steps.slice(track.length),
+        ];
+        const version = { steps, baselineSteps: getBaseline(track) };
         commitVersions(manualPattern, new Map([[trackId, version]]));
       },
 

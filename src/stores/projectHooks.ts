@@ -49,7 +49,10 @@ export function useShownSteps(track: Track): Step[] {
   return useVariationStore((state) => findShownSteps(state.variations[track.id])) ?? track.steps;
 }
 
+/** Returns whether Undo would restore a track of the pattern in `slot`. */
 export function useCanUndo(slot: number): boolean {
-  const patternId = useProjectStore((state) => getPattern(state.project, slot).id);
-  return useMutationStore((state) => state.undoRecord?.patternId === patternId);
+  const versions = useMutationStore((state) => state.undoRecord?.versions);
+  return useProjectStore(({ project }) =>
+    getPattern(project, slot).tracks.some(({ id }) => versions?.has(id)),
+  );
 }

@@ -1,4 +1,7 @@
+import { produce } from 'immer';
+
 import { getElement } from '@/src/project/getElement';
+import { findTrackLocation } from '@/src/project/lookup';
 import type { Step } from '@/src/project/trackSchema';
 
 import type { MutationStore } from './mutationStore';
@@ -11,8 +14,11 @@ import { findShownSteps, type VariationStore } from './variationStore';
  */
 export interface StepEditor {
   editSteps: (trackId: string, recipe: (draftSteps: Step[]) => void) => void;
+  /**
+   * Edits the step that the grid shows. Its trigger, and all of it if it is pinned, then survive
+   * Revert. While a generation is shown, the step is pinned so that the edit outlasts it.
+   */
   editStep: (trackId: string, stepIndex: number, recipe: (draft: Step) => void) => void;
-  /** Sets a trigger. While a generation is shown it also pins the step, so that the edit holds. */
   setTrigger: (
     trackId: string,
     stepIndex: number,
@@ -31,14 +37,24 @@ export function createStepEditor(
     projectStore.getState().editTrack(trackId, (track) => recipe(track.steps));
   };
 
-  const editStep: StepEditor['editStep'] = (trackId, stepIndex, recipe) =>
-    editSteps(trackId, (steps) => recipe(getElement(steps, stepIndex)));
+  const editStep: StepEditor['editStep'] = (trackId, stepIndex, recipe) => {
+    const track = findTrackLocation(projectStore.getState().project, trackId)?.track;
+    if (track === undefined) return;
+    const generationSteps = findShownSteps(variationStore.getState().variations[trackId]);
+    const editedStep = produce(getElement(generationSteps ?? track.steps, stepIndex), (draft) => {
+      if (generationSteps !== undefined) draft.pinned = true;
+      recipe(draft);
+    });
 
-  const setTrigger: StepEditor['setTrigger'] = (trackId, stepIndex, trigger) => {
-    const shownSteps = findShownSteps(variationStore.getState().variations[trackId]);
-    const fields = shownSteps === undefined ? trigger : { ...trigger, pinned: true };
-    editStep(trackId, stepIndex, (step) => Object.assign(step, fields));
+    editSteps(trackId, (steps) => {
+      const step = getElement(steps, stepIndex);
+      recipe(step);
+      Object.assign(step, editedStep.pinned ? editedStep : { on: editedStep.on });
+    });
   };
+
+  const setTrigger: StepEditor['setTrigger'] = (trackId, stepIndex, trigger) =>
+    editStep(trackId, stepIndex, (step) => Object.assign(step, trigger));
 
   return { editSteps, editStep, setTrigger };
 }

@@ -184,6 +184,17 @@ describe('Keep variation', () => {
     expect(formatTriggers(app.getSteps())).toBe(STORED_HITS);
   });
 
+  it('leaves the steps that were hidden after the snapshot as they are stored', () => {
+    const mutation = { style: 'add', auto: { mode: 'vary', intervalBarCount: 1 } };
+    const app = playTracks({ tracks: [{ hits: 'xxxxxxx.xxxxxxx.', mutation }] }, BAR_MS + 100);
+    app.stop();
+    app.projectStore.getState().editTrack(TRACK_ID, (track) => (track.length = 8));
+
+    app.keepVariation(TRACK_ID);
+
+    expect(formatTriggers(app.getSteps())).toBe('xxxxxxxxxxxxxxx.');
+  });
+
   it('does nothing before the first Play', () => {
     const app = openTracks({ tracks: [VARYING_TRACK] });
     const project = app.getProject();

@@ -2,6 +2,7 @@ import { produce } from 'immer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { HeldSteps } from '@/src/engine/renderEvents';
 import { getGenerationIndex, isAutoMutating } from '@/src/mutation/generations';
 import type { Pattern, Project } from '@/src/project/projectSchema';
 import type { Step, Track } from '@/src/project/trackSchema';
@@ -13,6 +14,7 @@ export const MAX_SNAPSHOT_COUNT = 4;
 
 export interface GenerationSnapshot {
   id: string;
+  generationIndex: number;
   steps: Step[];
 }
 
@@ -21,6 +23,11 @@ export interface Variation {
   /** Oldest first. The list gains no entry while a snapshot is held, and Stop keeps it. */
   snapshots: GenerationSnapshot[];
   heldSnapshotId: string | null;
+  /**
+   * The sounding generation, once it has been edited by hand. It then plays to its end as edited,
+   * because deriving it again from the edited steps would move other hits too.
+   */
+  editedGenerationIndex: number | null;
   /** Whether the track's pattern is playing. */
   isSounding: boolean;
 }
@@ -53,13 +60,25 @@ export function findShownSteps(variation: Variation | undefined): Step[] | undef
     ?.steps;
 }
 
-function collectHeldSteps(variations: Record<string, Variation>): Record<string, Step[]> {
-  const heldSteps: Record<string, Step[]> = {};
+function collectHeldSteps(variations: Record<string, Variation>): Record<string, HeldSteps> {
+  const heldSteps: Record<string, HeldSteps> = {};
   for (const [trackId, variation] of Object.entries(variations)) {
-    const snapshot = findHeldSnapshot(variation);
-    if (snapshot !== undefined) heldSteps[trackId] = snapshot.steps;
+    const { heldSnapshotId, editedGenerationIndex } = variation;
+    const steps = findShownSteps(variation);
+    if (steps === undefined || (heldSnapshotId === null && editedGenerationIndex === null))
+      continue;
+    heldSteps[trackId] = { steps, generationIndex: heldSnapshotId ? null : editedGenerationIndex };
   }
   return heldSteps;
+}
+
+function areHeldStepsEqual(
+  left: Record<string, HeldSteps>,
+  right: Record<string, HeldSteps>,
+): boolean {
+  return Object.keys({ ...left, ...right }).every((trackId) =>
+    shallow(left[trackId], right[trackId]),
+  );
 }
 
 /** Adds the track's current generation to `previous`, or returns `previous` if nothing changed. */
@@ -72,15 +91,19 @@ function advanceVariation(
   const isSounding = pattern.slot === playingSlot;
   if (!isSounding || findHeldSnapshot(previous) !== undefined) {
     if (previous === undefined || previous.isSounding === isSounding) return previous;
-    return { ...previous, isSounding };
+    return { ...previous, isSounding, editedGenerationIndex: null };
   }
 
-  const id = `${runId}:${getGenerationIndex(track, barIndex)}`;
-  const snapshot = { id, steps: getGenerationSteps(track, pattern) };
+  const generationIndex = getGenerationIndex(track, barIndex);
+  const id = `${runId}:${generationIndex}`;
+  const isEdited = previous?.editedGenerationIndex === generationIndex;
+  if (isEdited && previous.snapshots.at(-1)?.id === id) return previous;
+
+  const snapshot = { id, generationIndex, steps: getGenerationSteps(track, pattern) };
   if (previous?.isSounding && shallow(previous.snapshots.at(-1), snapshot)) return previous;
   const earlierSnapshots = previous?.snapshots.filter((earlier) => earlier.id !== id) ?? [];
   const snapshots = [...earlierSnapshots, snapshot].slice(-MAX_SNAPSHOT_COUNT);
-  return { snapshots, heldSnapshotId: null, isSounding };
+  return { snapshots, heldSnapshotId: null, editedGenerationIndex: null, isSounding };
 }
 
 /** Advances the variation of every auto-mutating track, and drops those of all other tracks. */
@@ -119,9 +142,16 @@ export function createVariationStore(
         variation.heldSnapshotId = variation.heldSnapshotId === snapshotId ? null : snapshotId;
       }),
     releaseHold: (trackId) =>
-      editVariation(trackId, (variation) => (variation.heldSnapshotId = null)),
+      editVariation(trackId, (variation) => {
+        variation.heldSnapshotId = null;
+        variation.editedGenerationIndex = null;
+      }),
     editSnapshots: (trackId, recipe) =>
-      editVariation(trackId, ({ snapshots }) => snapshots.forEach(({ steps }) => recipe(steps))),
+      editVariation(trackId, (variation) => {
+        const { snapshots, isSounding } = variation;
+        snapshots.forEach(({ steps }) => recipe(steps));
+        if (isSounding) variation.editedGenerationIndex = snapshots.at(-1)?.generationIndex ?? null;
+      }),
   }));
 
   // The playback store publishes after every bar line and after every project change.
@@ -134,7 +164,7 @@ export function createVariationStore(
 
   store.subscribe((state, previousState) => {
     const heldSteps = collectHeldSteps(state.variations);
-    if (shallow(heldSteps, collectHeldSteps(previousState.variations))) return;
+    if (areHeldStepsEqual(heldSteps, collectHeldSteps(previousState.variations))) return;
     playbackStore.getState().setHeldSteps(heldSteps);
   });
 

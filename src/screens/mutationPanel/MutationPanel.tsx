@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
@@ -69,16 +69,19 @@ export function MutationPanel(props: MutationPanelProps) {
           onClose={isBottom ? undefined : onClose}
         />
         <PillGroup label="Mutation" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-        {tab === 'triggers' && <TriggersTab track={location.track} />}
-        {tab === 'modulation' && (
-          <ModulationTab
-            location={location}
-            laneId={laneId}
-            onLaneChange={setLaneId}
-            isInScrollingPanel={isScrolling}
-          />
-        )}
-        {tab === 'auto' && <AutoTab location={location} />}
+        {/* The key ends a drag when a pattern switch replaces the track under the finger. */}
+        <Fragment key={trackId}>
+          {tab === 'triggers' && <TriggersTab track={location.track} />}
+          {tab === 'modulation' && (
+            <ModulationTab
+              location={location}
+              laneId={laneId}
+              onLaneChange={setLaneId}
+              isInScrollingPanel={isScrolling}
+            />
+          )}
+          {tab === 'auto' && <AutoTab location={location} />}
+        </Fragment>
       </ScrollView>
       <Box paddingBottom={isScrolling ? 'xs' : 's'} style={styles.column}>
         <PanelButtons location={location} tab={tab} isNarrow={!isBottom} />
