@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
@@ -26,7 +27,9 @@ function renderProject(): void {
   if (!options.success) throw new Error(`${z.prettifyError(options.error)}\n${USAGE}`);
   const { projectPath, beats, seed } = options.data;
 
-  const result = parseProject(new TextDecoder().decode(readFileSync(projectPath)));
+  const result = parseProject(
+    new TextDecoder().decode(readFileSync(resolve(process.env.INIT_CWD ?? '', projectPath))),
+  );
   if (!result.success) throw new Error(`${projectPath} is not a valid project:\n${result.detail}`);
 
   const services = createFakeServices();
@@ -41,6 +44,11 @@ function renderProject(): void {
   services.core.advanceTime((beats * 60_000) / result.project.tempo);
   stop();
 }
+
+// A reader such as `head` may close the pipe before the last event.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
 
 try {
   renderProject();
