@@ -1,6 +1,6 @@
 import { formatEvents, isNoteOn, recordEvents } from '../test/sentEvents';
 
-import { tapButton } from './userActions';
+import { getControl, tapButton } from './userActions';
 
 /** `pauseAt` rejects a past time, so it is given one that a slow machine cannot reach first. */
 const PAUSE_DELAY_MS = 30_000;
@@ -14,6 +14,13 @@ export async function openApp(page, path) {
   await page.goto(path);
 }
 
+/** Stops the page's clock once `nextControl` can be tapped. */
+export async function pauseClock(nextControl) {
+  const page = nextControl.page();
+  await nextControl.hover({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
+}
+
 /**
  * Plays exactly the steps that start within `durationMs`, at any machine speed, and returns the
  * events at the MIDI output. Requires a page that `openApp` has opened.
@@ -25,7 +32,7 @@ export async function recordPlayback(
 ) {
   const core = await page.evaluateHandle(() => window.fakes.core);
   const events = await core.evaluateHandle(recordEvents);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
+  await pauseClock(getControl(page, 'button', buttonNames.play));
 
   await tapButton(page, buttonNames.play);
   await page.clock.runFor(durationMs - STOP_MARGIN_MS);

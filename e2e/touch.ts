@@ -1,7 +1,8 @@
 const DRAG_MOVE_COUNT = 16;
 
 async function getCenter(locator) {
-  await locator.scrollIntoViewIfNeeded();
+  // A trial hover scrolls the element into view and waits until nothing covers it.
+  await locator.hover({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -2,6 +2,7 @@ import { useMemo, useState, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { DoubleTapGuard } from '@/src/components/DoubleTapGuard';
 import { useEntranceStyle } from '@/src/hooks/useEntranceStyle';
 import { SequencerScreen } from '@/src/screens/sequencer/SequencerScreen';
 import { ProjectProviders } from '@/src/shell/ProjectProviders';
@@ -47,6 +48,7 @@ export function PluginStack({ stores }: { stores: ProjectStores }) {
           <DestinationScreen destination={destination} />
         </StackLayer>
       ))}
+      <DoubleTapGuard contentKey={destinations.length} />
     </ProjectProviders>
   );
 }

@@ -1,6 +1,8 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { DoubleTapGuard } from '@/src/components/DoubleTapGuard';
+import { useOverlayDismissal } from '@/src/components/overlays/OverlayHost';
 import { useLibraryStore } from '@/src/stores/appHooks';
 
 import { useStackScreenOptions } from './useStackScreenOptions';
@@ -16,11 +18,17 @@ function useIsProjectPlaying(): boolean {
 
 export function RootStack() {
   const isPlaying = useIsProjectPlaying();
+  const pathname = usePathname();
+  useOverlayDismissal(pathname);
+
   return (
-    <Stack screenOptions={useStackScreenOptions()}>
-      <Stack.Screen name="index" />
-      {/* Leaving the project stops playback, so a stray swipe must not do it. */}
-      <Stack.Screen name="project/[projectId]" options={{ gestureEnabled: !isPlaying }} />
-    </Stack>
+    <>
+      <Stack screenOptions={useStackScreenOptions()}>
+        <Stack.Screen name="index" />
+        {/* Leaving the project stops playback, so a stray swipe must not do it. */}
+        <Stack.Screen name="project/[projectId]" options={{ gestureEnabled: !isPlaying }} />
+      </Stack>
+      <DoubleTapGuard contentKey={pathname} />
+    </>
   );
 }

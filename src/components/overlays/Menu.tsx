@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -75,6 +75,12 @@ export function Menu({ items, anchor, onClose }: MenuProps) {
   const columns = Array.from({ length: columnCount }, (_, index) =>
     items.slice(index * rowCount, (index + 1) * rowCount),
   );
+
+  // A rotation moves the anchor and can change the items.
+  const [initialRootWidth] = useState(rootSize.width);
+  useEffect(() => {
+    if (rootSize.width !== initialRootWidth) onClose(null);
+  }, [rootSize.width, initialRootWidth, onClose]);
 
   function measureAnchor() {
     containerRef.current?.measureInWindow((containerX, containerY) => {

@@ -1,6 +1,8 @@
 import {
   createContext,
   useCallback,
+  useEffect,
+  useMemo,
   useRef,
   useState,
   type PropsWithChildren,
@@ -9,6 +11,8 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
+
+import { DoubleTapGuard } from '../DoubleTapGuard';
 
 /** Shows the element that `render` returns until it calls `close`, and resolves with that result. */
 type OverlayPresenter = <Result>(
@@ -21,11 +25,22 @@ interface Overlay {
   dismiss: () => void;
 }
 
-const OverlayContext = createContext<OverlayPresenter | null>(null);
+interface OverlayControls {
+  presentOverlay: OverlayPresenter;
+  dismissOverlay: () => void;
+}
+
+const OverlayContext = createContext<OverlayControls | null>(null);
 
 /** The overlay renders at the root, outside the open project's contexts, so pass it props. */
 export function useOverlayPresenter(): OverlayPresenter {
-  return useRequiredContext(OverlayContext, 'OverlayContext');
+  return useRequiredContext(OverlayContext, 'OverlayContext').presentOverlay;
+}
+
+/** Cancels the open overlay whenever `screenKey` changes, so that none outlives its screen. */
+export function useOverlayDismissal(screenKey: string): void {
+  const { dismissOverlay } = useRequiredContext(OverlayContext, 'OverlayContext');
+  useEffect(() => dismissOverlay, [dismissOverlay, screenKey]);
 }
 
 /** Draws one menu or dialog at a time in the React tree, since an extension has no key window. */
@@ -49,8 +64,13 @@ export function OverlayHost({ children }: PropsWithChildren) {
     [],
   );
 
+  const controls = useMemo(
+    () => ({ presentOverlay, dismissOverlay: () => latestOverlay.current?.dismiss() }),
+    [presentOverlay],
+  );
+
   return (
-    <OverlayContext value={presentOverlay}>
+    <OverlayContext value={controls}>
       <View style={styles.content} aria-hidden={overlay !== null}>
         {children}
       </View>
@@ -63,6 +83,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
           {overlay.element}
         </View>
       )}
+      <DoubleTapGuard contentKey={overlay?.id} />
     </OverlayContext>
   );
 }

@@ -1,4 +1,5 @@
 import { Button } from '@/src/components/Button';
+import { DoubleTapGuard } from '@/src/components/DoubleTapGuard';
 import { EmptyState } from '@/src/components/EmptyState';
 import { ScreenScrollView } from '@/src/components/Screen';
 import { addSongEntry } from '@/src/project/songEdits';
@@ -38,6 +39,7 @@ export function SongScreen() {
       ) : (
         <SongChain song={song} onAdd={() => void addEntry()} />
       )}
+      <DoubleTapGuard contentKey={song.entries.length} />
     </ProjectScreen>
   );
 }
