@@ -5,8 +5,7 @@ import { test } from './fixtures';
 test('Fill stays held while a second pointer mutes a track', async ({ page }) => {
   await page.goto('/project/demo?scenario=demo');
   const fillButton = page.getByRole('button', { name: 'Fill' });
-  // The button's parent takes the pointer events, which fails Playwright's hit test.
-  await fillButton.hover({ force: true });
+  await fillButton.hover();
   await page.mouse.down();
 
   await page.getByRole('button', { name: 'Mute Kick' }).tap();

@@ -1,12 +1,9 @@
-import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
-import { StyleSheet } from 'react-native';
-
 import type { ColorName } from '@/src/theme/colors';
-import { TOUCH_TARGET, useAppTheme } from '@/src/theme/theme';
 
 import { Icon } from './Icon';
 import type { IconName } from './iconTable';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useGlassSurface } from './useGlassSurface';
 
 interface GlassButtonProps extends TouchableProps {
   /** The accessibility label. */
@@ -21,20 +18,16 @@ interface GlassButtonProps extends TouchableProps {
 /** A round 44 pt button. Before iOS 26 it has a card surface instead of glass. */
 export function GlassButton(props: GlassButtonProps) {
   const { label, icon, iconColor = 'accent', isActive = false, style, children, ...rest } = props;
-  const { colors, shadows } = useAppTheme();
-  // UIKit draws glass wrongly below a translucent view, so a button with glass is never dimmed.
-  const hasGlass = !isActive && props.disabledReason === undefined && isLiquidGlassAvailable();
-  const surface = isActive
-    ? { backgroundColor: colors.accent }
-    : { backgroundColor: colors.card, boxShadow: shadows.control };
+  const isDisabled = props.disabledReason !== undefined;
+  const { surfaceStyle, glassLayer } = useGlassSurface({ isActive, isDisabled });
   return (
     <Touchable
       aria-label={label}
-      hasOwnPressedState={hasGlass}
-      style={[styles.button, !hasGlass && surface, style]}
+      hasOwnPressedState={glassLayer !== null}
+      style={[surfaceStyle, style]}
       {...rest}
     >
-      {hasGlass && <GlassView isInteractive style={styles.glass} />}
+      {glassLayer}
       {icon && (
         <Icon
           name={icon}
@@ -46,14 +39,3 @@ export function GlassButton(props: GlassButtonProps) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minWidth: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  glass: { position: 'absolute', inset: 0, borderRadius: TOUCH_TARGET / 2 },
-});

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { GlassButton } from '@/src/components/GlassButton';
 import { Text } from '@/src/components/Text';
+import { useGlassSurface } from '@/src/components/useGlassSurface';
 import { useControlEnvironment } from '@/src/hooks/useControlEnvironment';
 import { usePlaybackStore, useProjectStores } from '@/src/stores/projectHooks';
 
@@ -13,6 +13,7 @@ export function FillButton({ width }: { width: number }) {
   const { playbackStore } = useProjectStores();
   const isFillActive = usePlaybackStore((state) => state.isFillActive);
   const setFillActive = usePlaybackStore((state) => state.setFillActive);
+  const { surfaceStyle, glassLayer } = useGlassSurface({ isActive: isFillActive });
 
   // A rotation or a closed plugin window unmounts a held button without a release.
   useEffect(
@@ -28,19 +29,19 @@ export function FillButton({ width }: { width: number }) {
   }
 
   return (
-    <HoldArea onPressIn={startFill} onPressOut={() => setFillActive(false)}>
-      <GlassButton
-        label="Fill"
-        accessibilityHint="Plays the steps that have the Fill condition."
-        aria-selected={isFillActive}
-        isActive={isFillActive}
-        onAccessibilityTap={() => setFillActive(!isFillActive)}
-        style={{ width }}
-      >
-        <Text variant="subheadStrong" color={isFillActive ? 'onAccent' : 'accent'}>
-          Fill
-        </Text>
-      </GlassButton>
+    <HoldArea
+      aria-label="Fill"
+      accessibilityHint="Plays the steps that have the Fill condition."
+      aria-selected={isFillActive}
+      onPressIn={startFill}
+      onPressOut={() => setFillActive(false)}
+      onAccessibilityTap={() => setFillActive(!isFillActive)}
+      style={[surfaceStyle, { width }]}
+    >
+      {glassLayer}
+      <Text variant="subheadStrong" color={isFillActive ? 'onAccent' : 'accent'}>
+        Fill
+      </Text>
     </HoldArea>
   );
 }

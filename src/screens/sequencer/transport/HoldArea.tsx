@@ -1,21 +1,20 @@
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 /** The longest timer delay. An activated gesture would cancel the other fingers' presses. */
 const ACTIVATION_DELAY_MS = 2 ** 31 - 1;
 const MAX_DRIFT_DISTANCE = 120;
 
-interface HoldAreaProps extends PropsWithChildren {
+interface HoldAreaProps extends ViewProps {
   onPressIn: () => void;
   onPressOut: () => void;
 }
 
 /**
- * Reports a held finger while other fingers keep working. `children` get no touches, because a
- * `Pressable` would hold React Native's single touch responder and block every other button.
+ * A button that reports a held finger while other fingers keep working. A `Pressable` would hold
+ * React Native's single touch responder and block every other button.
  */
-export function HoldArea({ onPressIn, onPressOut, children }: HoldAreaProps) {
+export function HoldArea({ onPressIn, onPressOut, style, ...props }: HoldAreaProps) {
   const gesture = Gesture.LongPress()
     .runOnJS(true)
     .minDuration(ACTIVATION_DELAY_MS)
@@ -25,9 +24,7 @@ export function HoldArea({ onPressIn, onPressOut, children }: HoldAreaProps) {
     .onFinalize(onPressOut);
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.area}>
-        {children}
-      </View>
+      <View accessible role="button" collapsable={false} style={[styles.area, style]} {...props} />
     </GestureDetector>
   );
 }
