@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Box } from '@/src/components/Box';
+import { ProgressBar } from '@/src/components/ProgressBar';
 import { FittedThumbnail } from '@/src/components/steps/FittedThumbnail';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
@@ -30,13 +31,7 @@ function SlotBadge({ entry, playingRepeat }: Omit<EntryPatternButtonProps, 'entr
       <Text variant="headline" color={isPlaying ? 'onAccent' : 'text'}>
         {entry.patternSlot}
       </Text>
-      {isPlaying && (
-        <Box
-          width={`${(100 * playingRepeat) / entry.repeats}%`}
-          backgroundColor="onAccent"
-          style={styles.progress}
-        />
-      )}
+      {isPlaying && <ProgressBar progress={playingRepeat / entry.repeats} color="onAccent" />}
     </Box>
   );
 }
@@ -75,7 +70,5 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
   },
-  progress: { position: 'absolute', left: 0, bottom: 0, height: 4, opacity: 0.6 },
 });

@@ -15,7 +15,8 @@ import {
 } from '@/src/project/songEdits';
 import { LIMIT_MESSAGES } from '@/src/screens/shared/limitMessages';
 import { formatCount } from '@/src/screens/shared/textFormat';
-import { usePlaybackStore, useProjectStore } from '@/src/stores/projectHooks';
+import { usePlayingRepeat } from '@/src/screens/shared/usePlayingRepeat';
+import { useProjectStore } from '@/src/stores/projectHooks';
 import { useAppTheme } from '@/src/theme/theme';
 
 import { EntryPatternButton } from './EntryPatternButton';
@@ -109,12 +110,7 @@ export function SongEntryRow({
   children,
 }: SongEntryRowProps) {
   const { shadows, borderRadii } = useAppTheme();
-  // An entry whose repeats were just lowered still finishes its bar.
-  const playingRepeat = usePlaybackStore((state) =>
-    state.playingEntryId === entry.id
-      ? Math.min(state.playingRepeatIndex + 1, entry.repeats)
-      : null,
-  );
+  const playingRepeat = usePlayingRepeat(entry);
   const Controls = isEditing ? EditButtons : RepeatStepper;
   const topRadius = entryIndex === 0 ? 'card' : undefined;
   return (

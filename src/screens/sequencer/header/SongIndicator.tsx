@@ -2,38 +2,41 @@ import { StyleSheet } from 'react-native';
 
 import { Box } from '@/src/components/Box';
 import { Icon } from '@/src/components/Icon';
+import { ProgressBar } from '@/src/components/ProgressBar';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
 import { useProjectNavigation } from '@/src/navigation/navigation';
 import { formatCount } from '@/src/screens/shared/textFormat';
+import { usePlayingRepeat } from '@/src/screens/shared/usePlayingRepeat';
 import { usePlaybackStore, useProjectStore } from '@/src/stores/projectHooks';
 import { TOUCH_TARGET } from '@/src/theme/theme';
 
 interface SongProgress {
   description: string;
-  /** The abbreviations of the entry and the repeat, such as "2/5" and "×1/4". */
+  /** The abbreviation of the entry, such as "2/5". */
   entryText: string;
-  repeatText: string | null;
+  /** The playing repeat divided by the entry's repeats; `null` while nothing plays. */
+  entryProgress: number | null;
 }
 
 function useSongProgress(): SongProgress {
   const entries = useProjectStore((state) => state.project.song.entries);
   const playingEntryId = usePlaybackStore((state) => state.playingEntryId);
-  const repeat = usePlaybackStore((state) => state.playingRepeatIndex + 1);
   const entryIndex = entries.findIndex(({ id }) => id === playingEntryId);
   const entry = entries[entryIndex];
-  if (entry === undefined) {
+  const repeat = usePlayingRepeat(entry);
+  if (entry === undefined || repeat === null) {
     const barCount = entries.reduce((sum, { repeats }) => sum + repeats, 0);
-    return { description: formatCount(barCount, 'bar'), entryText: 'On', repeatText: null };
+    return { description: formatCount(barCount, 'bar'), entryText: 'On', entryProgress: null };
   }
   return {
     description: `Entry ${entryIndex + 1} of ${entries.length} · repeat ${repeat} of ${entry.repeats}`,
     entryText: `${entryIndex + 1}/${entries.length}`,
-    repeatText: `×${repeat}/${entry.repeats}`,
+    entryProgress: repeat / entry.repeats,
   };
 }
 
-function SongChip({ entryText, repeatText }: SongProgress) {
+function SongChip({ entryText, entryProgress }: SongProgress) {
   return (
     <Box backgroundColor="accentTint" borderRadius="pill" style={styles.chip}>
       <Box flexDirection="row" alignItems="center" gap="xxs">
@@ -42,16 +45,12 @@ function SongChip({ entryText, repeatText }: SongProgress) {
           {entryText}
         </Text>
       </Box>
-      {repeatText !== null && (
-        <Text variant="caption" maxFontSizeMultiplier={1} isTabular>
-          {repeatText}
-        </Text>
-      )}
+      {entryProgress !== null && <ProgressBar progress={entryProgress} color="accent" />}
     </Box>
   );
 }
 
-function SongBar({ description }: SongProgress) {
+function SongBar({ description, entryProgress }: SongProgress) {
   return (
     <Box backgroundColor="accentTint" borderRadius="pill" style={styles.bar}>
       <Icon name="song" size={18} color="accent" />
@@ -60,6 +59,7 @@ function SongBar({ description }: SongProgress) {
         {description}
       </Text>
       <Icon name="forward" size={12} color="secondaryText" />
+      {entryProgress !== null && <ProgressBar progress={entryProgress} color="accent" />}
     </Box>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { Box } from '@/src/components/Box';
+import { ProgressBar } from '@/src/components/ProgressBar';
 import { Text } from '@/src/components/Text';
 import { getPattern } from '@/src/project/lookup';
 import { useProjectStore } from '@/src/stores/projectHooks';
 import type { ColorName } from '@/src/theme/colors';
-import { useAppTheme } from '@/src/theme/theme';
 
 import { usePlayhead } from '../playhead';
 
@@ -25,15 +25,10 @@ const APPEARANCES = {
 >;
 
 function BarProgress({ slot }: { slot: number }) {
-  const { colors } = useAppTheme();
   const { stepPosition } = usePlayhead();
   const stepCount = useProjectStore(({ project }) => getPattern(project, slot).stepCount);
-  const progress = useAnimatedStyle(() => ({
-    transform: [{ scaleX: (Math.max(0, stepPosition.get()) % stepCount) / stepCount }],
-  }));
-  return (
-    <Animated.View style={[styles.progress, { backgroundColor: colors.onAccent }, progress]} />
-  );
+  const progress = useDerivedValue(() => (Math.max(0, stepPosition.get()) % stepCount) / stepCount);
+  return <ProgressBar progress={progress} color="onAccent" />;
 }
 
 interface SlotFaceProps {
@@ -64,13 +59,4 @@ export function SlotFace({ slot, status, children }: SlotFaceProps) {
 
 const styles = StyleSheet.create({
   face: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  progress: {
-    position: 'absolute',
-    left: 7,
-    right: 7,
-    bottom: 3,
-    height: 3,
-    borderRadius: 1.5,
-    transformOrigin: 'left',
-  },
 });
