@@ -34,7 +34,7 @@ export function Banner({ tone, message, icon = tone, action }: BannerProps) {
       </Box>
       {action && (
         <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="subheadStrong" color="accent">
+          <Text variant="subheadStrong" color="onAccentTint">
             {action.label}
           </Text>
         </Touchable>

@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
-  tinted: { background: 'accentTint', foreground: 'accent' },
+  tinted: { background: 'accentTint', foreground: 'onAccentTint' },
   neutral: { background: 'controlStrong', foreground: 'text' },
   destructive: { background: 'controlStrong', foreground: 'destructive' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;

@@ -13,7 +13,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 const APPEARANCES = {
   unselected: { background: 'control', foreground: 'text' },
   solid: { background: 'accent', foreground: 'onAccent' },
-  tinted: { background: 'accentTint', foreground: 'accent' },
+  tinted: { background: 'accentTint', foreground: 'onAccentTint' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 export interface PillProps extends TouchableProps {

@@ -13,6 +13,8 @@ export const LIGHT_COLORS = {
   accent: '#007AFF',
   accentTint: 'rgba(0, 122, 255, 0.13)',
   onAccent: '#FFFFFF',
+  /** Text on `accentTint`, where `accent` has a contrast ratio below 4.5. */
+  onAccentTint: '#005CC8',
   destructive: '#FF3B30',
   warning: '#C93400',
   warningTint: '#FFEFD6',
@@ -43,6 +45,7 @@ export const DARK_COLORS: Record<ColorName, string> = {
   separator: '#38383A',
   accent: '#0A84FF',
   accentTint: 'rgba(10, 132, 255, 0.2)',
+  onAccentTint: '#5CAEFF',
   destructive: '#FF453A',
   warning: '#FF9F0A',
   warningTint: 'rgba(255, 159, 10, 0.16)',

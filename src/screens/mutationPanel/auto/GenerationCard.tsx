@@ -46,7 +46,7 @@ export function GenerationCard(props: GenerationCardProps) {
         <GenerationThumbnail location={location} steps={steps} />
         <Text
           variant={isKeepable ? 'captionStrong' : 'caption'}
-          color={isKeepable ? 'accent' : 'secondaryText'}
+          color={isKeepable ? 'onAccentTint' : 'secondaryText'}
           textAlign="center"
           numberOfLines={1}
         >

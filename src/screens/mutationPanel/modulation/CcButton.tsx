@@ -35,8 +35,8 @@ function TileButton({ label, icon, caption, onPress }: TileButtonProps) {
         borderRadius="pill"
         backgroundColor="accentTint"
       >
-        <Icon name={icon} size={17} color="accent" />
-        <Text variant="captionStrong" color="accent">
+        <Icon name={icon} size={17} color="onAccentTint" />
+        <Text variant="captionStrong" color="onAccentTint">
           {caption}
         </Text>
       </Box>

@@ -16,7 +16,7 @@ import type { SlotStatus } from './slotStatus';
 const APPEARANCES = {
   playing: { background: 'accent', foreground: 'onAccent', borderWidth: 0 },
   selected: { background: 'accent', foreground: 'onAccent', borderWidth: 0 },
-  queued: { background: 'accentTint', foreground: 'accent', borderWidth: 2 },
+  queued: { background: 'accentTint', foreground: 'onAccentTint', borderWidth: 2 },
   filled: { background: 'control', foreground: 'text', borderWidth: 0 },
   empty: { background: 'transparent', foreground: 'secondaryText', borderWidth: 1 },
 } satisfies Record<

@@ -16,10 +16,10 @@ function ToolbarButton({ label, icon, isChecked, onSelect }: MenuItem) {
       onPress={onSelect}
       style={[styles.button, isChecked && { backgroundColor: colors.accentTint }]}
     >
-      <Icon name={icon} color={isChecked ? 'accent' : 'text'} />
+      <Icon name={icon} color={isChecked ? 'onAccentTint' : 'text'} />
       <Text
         variant="caption"
-        color={isChecked ? 'accent' : 'secondaryText'}
+        color={isChecked ? 'onAccentTint' : 'secondaryText'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
