@@ -72,7 +72,9 @@ export function Screen(props: ScreenProps) {
       backgroundColor={background}
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <HeaderBar {...header} title={isTitleLarge ? undefined : header.title} />
+      <Box style={{ paddingHorizontal: paddingHorizontal - spacing.l }}>
+        <HeaderBar {...header} title={isTitleLarge ? undefined : header.title} />
+      </Box>
       {isTitleLarge && (
         <Text
           variant="largeTitle"

@@ -9,7 +9,7 @@ import { FONTS } from './fonts';
 export const TOUCH_TARGET = 44;
 
 /** The width beyond which lists and forms stop growing, in points. */
-export const MAX_CONTENT_WIDTH = 640;
+export const MAX_CONTENT_WIDTH = 720;
 
 export const SPRING = { damping: 30, stiffness: 380, mass: 1 };
 

@@ -25,6 +25,8 @@ export interface RowProps extends Pick<
   leading?: ReactNode;
   /** A control at the end of the row, with its own touch target. */
   accessory?: ReactNode;
+  /** Whether `accessory` is an icon button, whose touch target supplies most of the right margin. */
+  isAccessoryIcon?: boolean;
 }
 
 /** A list row. Its accessibility label joins the title, subtitle and value with commas. */
@@ -38,6 +40,7 @@ export function Row(props: RowProps) {
     indicator,
     leading,
     accessory,
+    isAccessoryIcon,
     ...touchable
   } = props;
   const label = [title, subtitle, value].filter(Boolean).join(', ');
@@ -73,7 +76,9 @@ export function Row(props: RowProps) {
           {content}
         </View>
       )}
-      {accessory !== undefined && <Box paddingRight="m">{accessory}</Box>}
+      {accessory !== undefined && (
+        <Box paddingRight={isAccessoryIcon ? 'xs' : 'l'}>{accessory}</Box>
+      )}
     </Box>
   );
 }

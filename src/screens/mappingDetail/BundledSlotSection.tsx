@@ -44,6 +44,7 @@ export function BundledSlotSection({ preset, testChannel, onDuplicate }: Bundled
                 {slotIndex + 1}
               </Text>
             }
+            isAccessoryIcon
             accessory={<TestNoteButton slot={slot} channel={testChannel} />}
           />
         ))}

@@ -64,6 +64,7 @@ export function MappingRow({ preset, isFirst, isLast }: MappingRowProps) {
         subtitle={describePreset(preset, isActive)}
         indicator={isActive ? 'check' : undefined}
         onPress={() => openScreen({ screen: 'mapping', presetId: preset.id })}
+        isAccessoryIcon
         accessory={
           <MenuButton
             label={`Actions for ${preset.name}`}

@@ -47,7 +47,7 @@ export function PresetCard({ preset, width }: { preset: PatternPreset; width: nu
           width={thumbnailWidth}
           height={(thumbnailWidth * PREVIEW_ROW_COUNT) / PREVIEW_COLUMN_COUNT}
         />
-        <Box gap="xxs">
+        <Box flexGrow={1} justifyContent="space-between" gap="xxs">
           <Text variant="subheadStrong">{name}</Text>
           <Text variant="footnote" style={styles.description}>
             {description}

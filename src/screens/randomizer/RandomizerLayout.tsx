@@ -41,9 +41,10 @@ function StackedLayout({ pattern, track, trackList }: LayoutProps) {
 }
 
 function TwoColumnLayout({ pattern, track, trackList }: LayoutProps) {
+  const paddingHorizontal = useContentMargin();
   const margins = { paddingBottom: useBottomMargin() };
   return (
-    <Box flex={1} flexDirection="row" gap="m" paddingTop="xs" paddingHorizontal="l">
+    <Box flex={1} flexDirection="row" gap="m" paddingTop="xs" style={{ paddingHorizontal }}>
       <Box flex={1} justifyContent="space-between" gap="s" style={margins}>
         {trackList}
         <RandomizerButtons pattern={pattern} track={track} direction="column" />
