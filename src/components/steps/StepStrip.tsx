@@ -31,7 +31,7 @@ export function StepStrip({ steps, length, stepCount, meter, trackColor, height 
             step={step}
             trackColor={trackColor}
             beatIndex={beatIndex}
-            radius={isDense ? 3 : 5}
+            radius={isDense ? 2 : 4}
             isOnCard
           >
             <LockDot step={step} />

@@ -50,8 +50,11 @@ export function CompactMarks(props: MarksProps) {
 
 /** A caption names the pitch or else a lock. Beside a pitch, locks get the dot. */
 export function ComfortMarks(props: MarksProps) {
-  const { step, change, noteName } = props;
+  const { step, change, noteName, trackColor } = props;
   const caption = noteName ?? findLockCaption(step);
+  const captionColor = getMarkColor(step, 0.25);
+  // The background keeps the splits of a ratchet from crossing the caption.
+  const hasBackground = step.ratchet > 1 && captionColor === 'onTrack';
   return (
     <>
       {noteName !== null && <LockDot step={step} />}
@@ -62,7 +65,11 @@ export function ComfortMarks(props: MarksProps) {
         </View>
       )}
       {caption !== null && (
-        <GridText variant="captionStrong" color={getMarkColor(step, 0.25)} style={styles.caption}>
+        <GridText
+          variant="captionStrong"
+          color={captionColor}
+          style={[styles.caption, hasBackground && { backgroundColor: trackColor }]}
+        >
           {caption}
         </GridText>
       )}
@@ -76,5 +83,11 @@ const styles = StyleSheet.create({
   verticalBar: { position: 'absolute', left: 3, width: 2, height: 8, borderRadius: 1 },
   bottomPin: { position: 'absolute', bottom: 2 },
   cornerPin: { position: 'absolute', top: 3, right: 2 },
-  caption: { position: 'absolute', bottom: 3 },
+  caption: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    paddingBottom: 3,
+    textAlign: 'center',
+  },
 });

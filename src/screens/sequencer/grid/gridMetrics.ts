@@ -3,8 +3,9 @@ import type { Theme } from '@/src/theme/theme';
 
 /** From this width on, a page holds the layout's `wideStepCount`. */
 const MIN_WIDE_WIDTH = 640;
-/** Keeps the cells of a very short pattern from stretching across the window. */
+/** Both keep the cells of a very short pattern from stretching across the window. */
 const MIN_COLUMN_COUNT = 8;
+const MIN_PAGE_FRACTION = 3 / 8;
 
 const PHONE_SIZES = { margin: 8, headerWidth: 100, extraCellHeight: 0 };
 const TABLET_SIZES = { margin: 14, headerWidth: 164, extraCellHeight: 14 };
@@ -46,7 +47,7 @@ export function getGridMetrics(options: GridOptions): GridMetrics {
   const headerWidth = isComfort ? 0 : sizes.headerWidth;
   const maxColumnCount = width >= MIN_WIDE_WIDTH ? tokens.wideStepCount : tokens.narrowStepCount;
   const columnCount = clampToRange(stepCount, {
-    min: Math.max(MIN_COLUMN_COUNT, maxColumnCount / 2),
+    min: Math.max(MIN_COLUMN_COUNT, maxColumnCount * MIN_PAGE_FRACTION),
     max: maxColumnCount,
   });
   const denseCellHeight = tokens.cellHeight - DENSE_HEIGHT_REDUCTION;

@@ -22,6 +22,12 @@ interface StatusOptions {
   headerSize: 'full' | 'medium' | 'narrow';
 }
 
+/** Names the badge that would otherwise stand alone under the track's name. */
+function getBadgeCaption(track: Track, mapping: Mapping | null): string {
+  if (isMappingSlotMissing(track, mapping)) return 'No slot';
+  return track.randomLocked ? 'Locked' : '';
+}
+
 function formatDetails(track: Track, { mapping, stepCount, headerSize }: StatusOptions): string {
   const key = track.noteMode === 'scale' ? formatScale(track) : null;
   const length = track.length < stepCount ? formatCount(track.length, 'step') : null;
@@ -29,7 +35,7 @@ function formatDetails(track: Track, { mapping, stepCount, headerSize }: StatusO
   if (headerSize === 'full') return length === null ? routing : `${routing} · ${length}`;
   // In a column, the Auto badge takes the width of the text.
   if (isAutoMutating(track)) return '';
-  return length ?? key ?? (headerSize === 'medium' ? routing : '');
+  return length ?? key ?? (headerSize === 'medium' ? routing : getBadgeCaption(track, mapping));
 }
 
 export function getTrackStatus(track: Track, options: StatusOptions): TrackStatus {
