@@ -25,7 +25,7 @@ export function PresetLibraryScreen({ slot }: { slot: number }) {
   const presets = usePatternPresetStore((state) => state.presets);
   const damagedCount = usePatternPresetStore((state) => state.damagedIds.length);
   const deleteDamagedPresets = usePatternPresetStore((state) => state.deleteDamagedPresets);
-  const isShortWindow = useIsShortWindow();
+  const hasRoomForFooter = !useIsShortWindow() || presets.length === 0;
   const scrollProps = useScreenScrollProps();
   const { columnCount, cardWidth } = getCardLayout(useContentWidth());
 
@@ -34,10 +34,10 @@ export function PresetLibraryScreen({ slot }: { slot: number }) {
       title="Preset library"
       hasLargeTitle
       actions={
-        pattern && isShortWindow && <SavePresetButton pattern={pattern} placement="header" />
+        pattern && !hasRoomForFooter && <SavePresetButton pattern={pattern} placement="header" />
       }
       footer={
-        pattern && !isShortWindow && <SavePresetButton pattern={pattern} placement="footer" />
+        pattern && hasRoomForFooter && <SavePresetButton pattern={pattern} placement="footer" />
       }
     >
       <FlatList

@@ -115,3 +115,17 @@ it('keeps drawn values through Revert', async () => {
 
   expect(await readSavedValues(services, 'ratchet')).toEqual([1, 3, 6, 8]);
 });
+
+it('shows a drawing hint on an empty CC lane', async () => {
+  await renderChart('CC 74, on');
+
+  expect(screen.getByText('Drag to draw values')).toBeOnTheScreen();
+});
+
+it('hides the drawing hint once a CC lane has values', async () => {
+  await renderChart('CC 74, on');
+
+  drawRamp();
+
+  expect(screen.queryByText('Drag to draw values')).not.toBeOnTheScreen();
+});

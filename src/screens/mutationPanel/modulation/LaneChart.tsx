@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Box } from '@/src/components/Box';
+import { Text } from '@/src/components/Text';
 import { useControlEnvironment } from '@/src/hooks/useControlEnvironment';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { listBeatPositions } from '@/src/project/beatPositions';
@@ -12,7 +13,7 @@ import { getTrackColor } from '@/src/theme/trackColors';
 
 import type { StepValue } from './chartGeometry';
 import { LaneBar } from './LaneBar';
-import type { Lane } from './lanes';
+import { findBarValue, type Lane } from './lanes';
 import { useDrawingGesture } from './useDrawingGesture';
 import { ValueReadout } from './ValueReadout';
 
@@ -22,6 +23,18 @@ interface LaneChartProps {
   location: TrackLocation;
   lane: Lane;
   isInScrollingPanel: boolean;
+}
+
+function DrawingHint() {
+  return (
+    <View style={styles.hint}>
+      <Box paddingHorizontal="m" paddingVertical="xs" borderRadius="round" backgroundColor="card">
+        <Text variant="footnote" numberOfLines={1}>
+          Drag to draw values
+        </Text>
+      </Box>
+    </View>
+  );
 }
 
 /** Shows one lane per step, and draws it by drag and tap. */
@@ -55,6 +68,9 @@ export function LaneChart({ location, lane, isInScrollingPanel }: LaneChartProps
     onDraw: writeValues,
   });
   const hasCaptions = lane.hasCaptions && size.width / track.length >= MIN_CAPTIONED_STEP_WIDTH;
+  const isEmptyCcLane =
+    typeof lane.id === 'number' &&
+    steps.slice(0, track.length).every((step) => findBarValue(lane, step) === undefined);
 
   return (
     <Box flex={1}>
@@ -75,6 +91,7 @@ export function LaneChart({ location, lane, isInScrollingPanel }: LaneChartProps
           ))}
         </View>
       </GestureDetector>
+      {isEmptyCcLane && <DrawingHint />}
       {touchedStepIndex !== null && (
         <ValueReadout
           lane={lane}
@@ -86,4 +103,13 @@ export function LaneChart({ location, lane, isInScrollingPanel }: LaneChartProps
   );
 }
 
-const styles = StyleSheet.create({ bars: { flex: 1, flexDirection: 'row', gap: 2 } });
+const styles = StyleSheet.create({
+  bars: { flex: 1, flexDirection: 'row', gap: 2 },
+  hint: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});
