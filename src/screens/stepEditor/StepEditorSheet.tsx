@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Box } from '@/src/components/Box';
-import { useIsShortWindow, useIsWideWindow } from '@/src/hooks/useRootSize';
+import { useIsShortWindow, useIsWideWindow, useRootSize } from '@/src/hooks/useRootSize';
 import { findTrackLocation, type TrackLocation } from '@/src/project/lookup';
 import { formatNote, formatScaleNote } from '@/src/project/noteNames';
 import type { Mapping } from '@/src/project/projectSchema';
@@ -61,6 +61,8 @@ function TrackSheet({ location, initialStepIndex, onClose }: TrackSheetProps) {
   const isWideWindow = useIsWideWindow();
   const isShortWindow = useIsShortWindow();
   const hasTwoColumns = isShortWindow && isWideWindow;
+  const sheetHeight = getSheetHeight(track);
+  const hasRoomForPosition = useRootSize().height >= sheetHeight;
   const columnFlex = hasTwoColumns ? 1 : undefined;
 
   function scrollToNewLock() {
@@ -71,7 +73,7 @@ function TrackSheet({ location, initialStepIndex, onClose }: TrackSheetProps) {
     <Sheet
       label="Step editor"
       maxWidth={hasTwoColumns ? TWO_COLUMN_WIDTH : ONE_COLUMN_WIDTH}
-      maxHeight={getSheetHeight(track)}
+      maxHeight={sheetHeight}
       onClose={onClose}
       title={`Step ${stepIndex + 1}`}
       subtitle={`${track.name} · ${formatStepNote(track, editableStep.step, mapping)}`}
@@ -85,7 +87,7 @@ function TrackSheet({ location, initialStepIndex, onClose }: TrackSheetProps) {
       trailing={<PlayButton />}
       footer={<LockButtons track={track} {...editableStep} onLockAdded={scrollToNewLock} />}
     >
-      {!isShortWindow && <StepPosition location={location} stepIndex={stepIndex} />}
+      {hasRoomForPosition && <StepPosition location={location} stepIndex={stepIndex} />}
       <BottomSheetScrollView ref={scrollViewRef}>
         <Box flexDirection={hasTwoColumns ? 'row' : 'column'} columnGap="xl" paddingHorizontal="l">
           <Box flex={columnFlex}>
