@@ -40,7 +40,7 @@ export function BindingOptions({
             }
           />
         )}
-        <Box flexDirection="row" gap="s" paddingHorizontal="m" paddingVertical="s">
+        <Box flexDirection="row" gap="s" paddingHorizontal="l" paddingVertical="s">
           <Button
             label="Reassign"
             variant="tinted"
