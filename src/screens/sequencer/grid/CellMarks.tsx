@@ -14,10 +14,14 @@ interface MarksProps extends CellContent {
   trackColor: string;
 }
 
+function isFilledTo(step: Step, heightFraction: number): boolean {
+  return step.on && step.velocity / RANGES.velocity.max >= heightFraction;
+}
+
 /** Returns the color that is legible at `heightFraction` of the cell, on or above its fill. */
 function getMarkColor(step: Step, heightFraction: number): ColorName {
   if (!step.on) return 'secondaryText';
-  return step.velocity / RANGES.velocity.max >= heightFraction ? 'onTrack' : 'text';
+  return isFilledTo(step, heightFraction) ? 'onTrack' : 'text';
 }
 
 /** A plus on an added hit, or a dash in place of a removed one. */
@@ -52,9 +56,8 @@ export function CompactMarks(props: MarksProps) {
 export function ComfortMarks(props: MarksProps) {
   const { step, change, noteName, trackColor } = props;
   const caption = noteName ?? findLockCaption(step);
-  const captionColor = getMarkColor(step, 0.25);
-  // The background keeps the splits of a ratchet from crossing the caption.
-  const hasBackground = step.ratchet > 1 && captionColor === 'onTrack';
+  // The background keeps a ratchet's splits out of the caption. On a low fill it would hide them.
+  const hasBackground = isFilledTo(step, 0.5);
   return (
     <>
       {noteName !== null && <LockDot step={step} />}
@@ -67,7 +70,7 @@ export function ComfortMarks(props: MarksProps) {
       {caption !== null && (
         <GridText
           variant="captionStrong"
-          color={captionColor}
+          color={getMarkColor(step, 0.25)}
           style={[styles.caption, hasBackground && { backgroundColor: trackColor }]}
         >
           {caption}
