@@ -24,7 +24,7 @@ export function BindingOptions({
   return (
     <Animated.View style={entrance}>
       <Box
-        margin="m"
+        margin="l"
         marginTop="none"
         paddingVertical="xs"
         borderRadius="card"
