@@ -40,7 +40,7 @@ function OptionFace({ option, isSelected, isListRow }: OptionFaceProps) {
       <Text
         variant={isSelected ? 'subheadStrong' : 'subhead'}
         color={isSelected ? 'onAccent' : 'text'}
-        numberOfLines={1}
+        numberOfLines={isListRow ? 2 : 1}
         adjustsFontSizeToFit
         style={styles.label}
       >
@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
     paddingHorizontal: 14,
+    paddingVertical: 6,
   },
   label: { flexShrink: 1 },
 });
