@@ -25,3 +25,17 @@ test('a dialog closes with its screen', async ({ page }) => {
 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a paint stroke ends when the pattern switches under it', async ({ page }) => {
+  await page.goto('/project/demo?scenario=demo');
+  await page.getByRole('button', { name: 'Kick, step 2, off' }).hover();
+  await page.mouse.down();
+  await page.getByRole('button', { name: /^Kick, step 3,/ }).hover();
+
+  await page.getByRole('button', { name: 'Pattern 2' }).dispatchEvent('click');
+  await page.getByRole('button', { name: 'Pattern 2, selected' }).waitFor();
+  await page.getByRole('button', { name: /^Kick, step 8,/ }).hover();
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: /^Kick, step \d+, on/ })).toHaveCount(4);
+});

@@ -55,8 +55,9 @@ export function TrackList({ slot, selectedTrackId }: TrackListProps) {
       onLayout={handleViewportLayout}
       onScroll={handleScroll}
     >
+      {/* Index keys let a pattern switch update the rows, which is faster than mounting them. */}
       {trackIds.map((trackId, trackIndex) => (
-        <View key={trackId} onLayout={(event) => handleRowLayout(trackId, event)}>
+        <View key={trackIndex} onLayout={(event) => handleRowLayout(trackIndex, event)}>
           <TrackRow
             slot={slot}
             trackIndex={trackIndex}

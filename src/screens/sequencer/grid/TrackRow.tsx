@@ -54,7 +54,7 @@ function TrackRowContent(props: TrackRowProps & { track: Track }) {
         onToggleExpanded={() => onExpandedChange(track.id, !isExpanded)}
       />
       {hasPitchRows ? (
-        <PitchRows key={track.scaleType} {...content} />
+        <PitchRows key={`${track.id} ${track.scaleType}`} {...content} />
       ) : (
         <CellRow
           {...content}

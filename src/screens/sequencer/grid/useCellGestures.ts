@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { useControlEnvironment } from '@/src/hooks/useControlEnvironment';
@@ -46,6 +46,8 @@ export function useCellGestures({ trackId, degree, cells, columnWidth }: CellGes
   const invertCell = useInvertCell(trackId, degree);
   const [dragGuard] = useState(createDragGuard);
   const [stroke] = useState(createPaintStroke);
+  // A stroke must not continue into the pattern that replaces this one.
+  useEffect(() => stroke.cancel, [stroke, trackId]);
 
   const getColumnIndex = (x: number) => Math.floor(x / columnWidth);
   const paintTo = (x: number) => stroke.extendTo(getColumnIndex(x), cells).forEach(invertCell);

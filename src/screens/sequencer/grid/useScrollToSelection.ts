@@ -17,10 +17,10 @@ export function useScrollToSelection(
 ) {
   const isMotionReduced = useReducedMotion();
   const [{ height: viewportHeight }, handleViewportLayout] = useLayoutSize();
-  const [rowHeights, setRowHeights] = useState<Record<string, number>>({});
+  const [rowHeights, setRowHeights] = useState<Record<number, number>>({});
   const scrollOffset = useRef(0);
 
-  const heights = trackIds.map((trackId) => rowHeights[trackId] ?? 0);
+  const heights = trackIds.map((_, trackIndex) => rowHeights[trackIndex] ?? 0);
   const selectedIndex = trackIds.findIndex((trackId) => trackId === selectedTrackId);
   const rowHeight = heights[selectedIndex] ?? 0;
   const rowTop = heights.slice(0, selectedIndex).reduce((sum, height) => sum + height, 0);
@@ -33,8 +33,8 @@ export function useScrollToSelection(
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }, [scrollViewRef, rowTop, rowHeight, viewportHeight, isMotionReduced]);
 
-  function handleRowLayout(trackId: string, { nativeEvent }: LayoutChangeEvent) {
-    setRowHeights((previous) => ({ ...previous, [trackId]: nativeEvent.layout.height }));
+  function handleRowLayout(trackIndex: number, { nativeEvent }: LayoutChangeEvent) {
+    setRowHeights((previous) => ({ ...previous, [trackIndex]: nativeEvent.layout.height }));
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
