@@ -4,7 +4,7 @@ import { useProjectNavigation } from '@/src/navigation/navigation';
 import { usePatternCopy } from '@/src/screens/shared/usePatternCopy';
 import { useRenameProject } from '@/src/screens/shared/useRenameProject';
 import { useIsStandalone } from '@/src/stores/appHooks';
-import { useProjectStore, useProjectStores } from '@/src/stores/projectHooks';
+import { useProjectStore } from '@/src/stores/projectHooks';
 
 interface MoreMenuProps {
   slot: number;
