@@ -3,8 +3,6 @@ import { expect } from '@playwright/test';
 import { test } from './fixtures';
 import { getControl, tapButton, tapControl } from './userActions';
 
-test.use({ viewport: { width: 375, height: 667 } });
-
 test.beforeEach(async ({ page }) => {
   await page.goto('/project/demo?scenario=demo');
   await tapButton(page, 'Mutate');
