@@ -1,7 +1,6 @@
 import { Box } from '@/src/components/Box';
 import type { TrackLocation } from '@/src/project/lookup';
-
-import { MutateModulationButton, MutateTrackButton } from '../shared/MutateButtons';
+import { MutateModulationButton, MutateTrackButton } from '@/src/screens/shared/MutateButtons';
 
 import { AutoOptionsButton, KeepVariationButton } from './auto/AutoButtons';
 import { BaselineButtons } from './BaselineButtons';

@@ -7,10 +7,9 @@ import { Text } from '@/src/components/Text';
 import { Touchable, type TouchableProps } from '@/src/components/Touchable';
 import type { TrackLocation } from '@/src/project/lookup';
 import type { Track } from '@/src/project/trackSchema';
+import { formatCount } from '@/src/screens/shared/textFormat';
+import { useTrackLockProps } from '@/src/screens/shared/useTrackLockProps';
 import { TOUCH_TARGET } from '@/src/theme/theme';
-
-import { formatCount } from '../shared/textFormat';
-import { useTrackLockProps } from '../shared/useTrackLockProps';
 
 interface IconPillProps extends TouchableProps {
   /** The accessibility label. */

@@ -5,10 +5,9 @@ import { getTriggerChangeCount } from '@/src/mutation/mutateTriggers';
 import { RANGES } from '@/src/project/limits';
 import { MUTATION_STYLES, type MutationStyle } from '@/src/project/options';
 import type { Track } from '@/src/project/trackSchema';
+import { findTriggerDisabledReason } from '@/src/screens/shared/mutationMessages';
+import { formatCount } from '@/src/screens/shared/textFormat';
 import { useProjectStore } from '@/src/stores/projectHooks';
-
-import { findTriggerDisabledReason } from '../shared/mutationMessages';
-import { formatCount } from '../shared/textFormat';
 
 import { PanelNotice, type Notice } from './PanelNotice';
 

@@ -2,11 +2,10 @@ import { Box } from '@/src/components/Box';
 import { Button } from '@/src/components/Button';
 import type { Pattern } from '@/src/project/projectSchema';
 import type { Track } from '@/src/project/trackSchema';
+import { MutateModulationButton, MutateTrackButton } from '@/src/screens/shared/MutateButtons';
+import { findRandomizeDisabledReason } from '@/src/screens/shared/mutationMessages';
+import { useMutationFeedback } from '@/src/screens/shared/useMutationFeedback';
 import { useMutationStore } from '@/src/stores/projectHooks';
-
-import { MutateModulationButton, MutateTrackButton } from '../shared/MutateButtons';
-import { findRandomizeDisabledReason } from '../shared/mutationMessages';
-import { useMutationFeedback } from '../shared/useMutationFeedback';
 
 interface RandomizerButtonsProps {
   pattern: Pattern;

@@ -4,11 +4,10 @@ import { EmptyState } from '@/src/components/EmptyState';
 import { ScreenScrollView } from '@/src/components/Screen';
 import { getElement } from '@/src/project/getElement';
 import { findTrackLocation } from '@/src/project/lookup';
+import { ProjectScreen } from '@/src/screens/shared/ProjectScreen';
+import { formatCount } from '@/src/screens/shared/textFormat';
+import { UndoButton } from '@/src/screens/shared/UndoButton';
 import { useProjectStore } from '@/src/stores/projectHooks';
-
-import { ProjectScreen } from '../shared/ProjectScreen';
-import { formatCount } from '../shared/textFormat';
-import { UndoButton } from '../shared/UndoButton';
 
 import { RandomizerLayout } from './RandomizerLayout';
 import { TrackList } from './TrackList';

@@ -11,12 +11,11 @@ import { isAutoMutating } from '@/src/mutation/generations';
 import { countHits } from '@/src/mutation/stepSelection';
 import type { Meter } from '@/src/project/meter';
 import type { Track } from '@/src/project/trackSchema';
+import { formatCount } from '@/src/screens/shared/textFormat';
+import { useTrackLockProps } from '@/src/screens/shared/useTrackLockProps';
 import { useShownSteps } from '@/src/stores/projectHooks';
 import { TOUCH_TARGET } from '@/src/theme/theme';
 import { getTrackColor } from '@/src/theme/trackColors';
-
-import { formatCount } from '../shared/textFormat';
-import { useTrackLockProps } from '../shared/useTrackLockProps';
 
 export const TRACK_ROW_HEIGHT = TOUCH_TARGET;
 

@@ -6,8 +6,7 @@ import { Dialog } from '@/src/components/overlays/Dialog';
 import { PillGroup } from '@/src/components/PillGroup';
 import { Text } from '@/src/components/Text';
 import { EVOLVE_CYCLE_LENGTHS } from '@/src/project/options';
-
-import { formatCount } from '../../shared/textFormat';
+import { formatCount } from '@/src/screens/shared/textFormat';
 
 import type { AutoSettings } from './autoMessages';
 

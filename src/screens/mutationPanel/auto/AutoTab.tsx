@@ -3,9 +3,9 @@ import type { Option } from '@/src/components/option';
 import { PillGroup } from '@/src/components/PillGroup';
 import type { TrackLocation } from '@/src/project/lookup';
 import { AUTO_INTERVAL_BAR_COUNTS } from '@/src/project/options';
+import { formatCount } from '@/src/screens/shared/textFormat';
 import { usePlaybackStore, useProjectStore, useVariationStore } from '@/src/stores/projectHooks';
 
-import { formatCount } from '../../shared/textFormat';
 import { PanelNotice } from '../PanelNotice';
 
 import { getIdleNotice, type AutoSettings } from './autoMessages';

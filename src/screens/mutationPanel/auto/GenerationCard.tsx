@@ -6,10 +6,9 @@ import { Touchable } from '@/src/components/Touchable';
 import { countHits } from '@/src/mutation/stepSelection';
 import type { TrackLocation } from '@/src/project/lookup';
 import type { Step } from '@/src/project/trackSchema';
+import { formatCount } from '@/src/screens/shared/textFormat';
 import { MAX_SNAPSHOT_COUNT } from '@/src/stores/variationStore';
 import { TOUCH_TARGET } from '@/src/theme/theme';
-
-import { formatCount } from '../../shared/textFormat';
 
 import { GenerationThumbnail } from './GenerationThumbnail';
 

@@ -1,13 +1,13 @@
 import type { Meter } from '@/src/project/meter';
 import type { ClockKind } from '@/src/project/options';
 import type { MutationSettings, Track } from '@/src/project/trackSchema';
-import type { Variation } from '@/src/stores/variationStore';
-
 import {
   findModulationDisabledReason,
   findProtectionReason,
   findTriggerDisabledReason,
-} from '../../shared/mutationMessages';
+} from '@/src/screens/shared/mutationMessages';
+import type { Variation } from '@/src/stores/variationStore';
+
 import type { Notice } from '../PanelNotice';
 
 export type AutoSettings = MutationSettings['auto'];

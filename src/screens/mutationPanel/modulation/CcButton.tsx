@@ -8,9 +8,8 @@ import { Touchable } from '@/src/components/Touchable';
 import { countCcLocks, findCcLane, removeCcLane, updateCcLane } from '@/src/project/ccLanes';
 import { removeCcLock } from '@/src/project/stepEdits';
 import type { CcLane, Track } from '@/src/project/trackSchema';
+import { formatCount } from '@/src/screens/shared/textFormat';
 import { useProjectStore, useProjectStores } from '@/src/stores/projectHooks';
-
-import { formatCount } from '../../shared/textFormat';
 
 import { CcLaneDialog, type CcLaneDialogResult } from './CcLaneDialog';
 

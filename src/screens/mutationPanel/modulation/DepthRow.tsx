@@ -5,9 +5,8 @@ import { Text } from '@/src/components/Text';
 import { addCcLane, canAddCcLane } from '@/src/project/ccLanes';
 import { RANGES } from '@/src/project/limits';
 import type { Track } from '@/src/project/trackSchema';
+import { LIMIT_MESSAGES } from '@/src/screens/shared/limitMessages';
 import { useProjectStore } from '@/src/stores/projectHooks';
-
-import { LIMIT_MESSAGES } from '../../shared/limitMessages';
 
 import type { Lane } from './lanes';
 import { findLaneSettings, updateLaneSettings } from './laneSettings';

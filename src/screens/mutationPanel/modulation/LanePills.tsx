@@ -8,10 +8,9 @@ import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { addCcLane, canAddCcLane } from '@/src/project/ccLanes';
 import { RANGES } from '@/src/project/limits';
 import type { Track } from '@/src/project/trackSchema';
+import { LIMIT_MESSAGES } from '@/src/screens/shared/limitMessages';
+import { createCcPicker } from '@/src/screens/shared/midiPickers';
 import { useProjectStore } from '@/src/stores/projectHooks';
-
-import { LIMIT_MESSAGES } from '../../shared/limitMessages';
-import { createCcPicker } from '../../shared/midiPickers';
 
 import type { Lane, LaneId } from './lanes';
 import { findLaneSettings } from './laneSettings';

@@ -5,8 +5,7 @@ import { listBeatPositions } from '@/src/project/beatPositions';
 import { findCcLane } from '@/src/project/ccLanes';
 import type { Meter } from '@/src/project/meter';
 import type { Track } from '@/src/project/trackSchema';
-
-import { findProtectionReason, hasEnabledTarget } from '../../shared/mutationMessages';
+import { findProtectionReason, hasEnabledTarget } from '@/src/screens/shared/mutationMessages';
 
 import type { LaneId } from './lanes';
 
