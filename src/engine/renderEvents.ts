@@ -38,6 +38,10 @@ export interface RenderInput {
   resolveGeneration: GenerationResolver;
 }
 
+function replacesGeneration(held: HeldSteps, generationIndex: number): boolean {
+  return held.generationIndex === null || held.generationIndex === generationIndex;
+}
+
 function getSoundingSteps(
   input: RenderInput,
   track: Track,
@@ -46,11 +50,7 @@ function getSoundingSteps(
 ): readonly Step[] {
   if (!isAutoMutating(track)) return track.steps;
   const held = input.heldSteps[track.id];
-  if (
-    held?.generationIndex === null ||
-    held?.generationIndex === getGenerationIndex(track, barIndex)
-  )
-    return held.steps;
+  if (held && replacesGeneration(held, getGenerationIndex(track, barIndex))) return held.steps;
   return input.resolveGeneration(track, meter, input.seed, barIndex);
 }
 

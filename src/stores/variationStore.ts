@@ -24,10 +24,10 @@ export interface Variation {
   snapshots: GenerationSnapshot[];
   heldSnapshotId: string | null;
   /**
-   * The sounding generation, once it has been edited by hand. It then plays to its end as edited,
+   * Whether the sounding generation has been edited by hand. It then plays to its end as edited,
    * because deriving it again from the edited steps would move other hits too.
    */
-  editedGenerationIndex: number | null;
+  isEdited: boolean;
   /** Whether the track's pattern is playing. */
   isSounding: boolean;
 }
@@ -63,11 +63,13 @@ export function findShownSteps(variation: Variation | undefined): Step[] | undef
 function collectHeldSteps(variations: Record<string, Variation>): Record<string, HeldSteps> {
   const heldSteps: Record<string, HeldSteps> = {};
   for (const [trackId, variation] of Object.entries(variations)) {
-    const { heldSnapshotId, editedGenerationIndex } = variation;
-    const steps = findShownSteps(variation);
-    if (steps === undefined || (heldSnapshotId === null && editedGenerationIndex === null))
-      continue;
-    heldSteps[trackId] = { steps, generationIndex: heldSnapshotId ? null : editedGenerationIndex };
+    const heldSnapshot = findHeldSnapshot(variation);
+    const editedSnapshot = variation.isEdited ? variation.snapshots.at(-1) : undefined;
+    if (heldSnapshot !== undefined) {
+      heldSteps[trackId] = { steps: heldSnapshot.steps, generationIndex: null };
+    } else if (editedSnapshot !== undefined) {
+      heldSteps[trackId] = editedSnapshot;
+    }
   }
   return heldSteps;
 }
@@ -91,19 +93,18 @@ function advanceVariation(
   const isSounding = pattern.slot === playingSlot;
   if (!isSounding || findHeldSnapshot(previous) !== undefined) {
     if (previous === undefined || previous.isSounding === isSounding) return previous;
-    return { ...previous, isSounding, editedGenerationIndex: null };
+    return { ...previous, isSounding, isEdited: false };
   }
 
   const generationIndex = getGenerationIndex(track, barIndex);
   const id = `${runId}:${generationIndex}`;
-  const isEdited = previous?.editedGenerationIndex === generationIndex;
-  if (isEdited && previous.snapshots.at(-1)?.id === id) return previous;
+  if (previous?.isEdited && previous.snapshots.at(-1)?.id === id) return previous;
 
   const snapshot = { id, generationIndex, steps: getGenerationSteps(track, pattern) };
   if (previous?.isSounding && shallow(previous.snapshots.at(-1), snapshot)) return previous;
   const earlierSnapshots = previous?.snapshots.filter((earlier) => earlier.id !== id) ?? [];
   const snapshots = [...earlierSnapshots, snapshot].slice(-MAX_SNAPSHOT_COUNT);
-  return { snapshots, heldSnapshotId: null, editedGenerationIndex: null, isSounding };
+  return { snapshots, heldSnapshotId: null, isEdited: false, isSounding };
 }
 
 /** Advances the variation of every auto-mutating track, and drops those of all other tracks. */
@@ -144,13 +145,12 @@ export function createVariationStore(
     releaseHold: (trackId) =>
       editVariation(trackId, (variation) => {
         variation.heldSnapshotId = null;
-        variation.editedGenerationIndex = null;
+        variation.isEdited = false;
       }),
     editSnapshots: (trackId, recipe) =>
       editVariation(trackId, (variation) => {
-        const { snapshots, isSounding } = variation;
-        snapshots.forEach(({ steps }) => recipe(steps));
-        if (isSounding) variation.editedGenerationIndex = snapshots.at(-1)?.generationIndex ?? null;
+        variation.snapshots.forEach(({ steps }) => recipe(steps));
+        variation.isEdited = variation.isSounding;
       }),
   }));
 
